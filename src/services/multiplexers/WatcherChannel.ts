@@ -67,10 +67,6 @@ export class WatcherChannel implements SnapshotWatcher {
     });
   }
 
-  writeLine(line: string): void {
-    this.channel?.write(`${line}\n`);
-  }
-
   close(): void {
     if (this.isClosed) return;
     this.isClosed = true;
@@ -81,7 +77,7 @@ export class WatcherChannel implements SnapshotWatcher {
 
   private sendRequest(): void {
     this.requestNumber += 1;
-    this.writeLine(String(this.requestNumber));
+    this.channel?.write(`${this.requestNumber}\n`);
   }
 
   private handleTick(): void {

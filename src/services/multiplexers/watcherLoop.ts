@@ -3,11 +3,13 @@ const REQUEST_TIMEOUT_SECONDS = 15;
 
 /**
  * Defines `run_watcher NONCE POLL_SECONDS`, the host half of `WatcherChannel`. The script defines
- * two functions, which run in the loop's shell and so can keep state in variables:
+ * these functions, which run in the loop's shell and so can keep state in variables:
  *
  * - `handle_request` prints a frame's body, at the start and for each request.
  * - `handle_poll` runs `POLL_SECONDS` after its previous run. It either prints a frame's body and
  *   returns 0, or prints nothing and returns 1.
+ * - `handle_notification LINE` does the same for a line that starts with `notify`. It is needed only
+ *   if the script writes such lines to file descriptor 3.
  *
  * POSIX `read` has no timeout, so requests and the poll timer share one FIFO, which is unlinked as
  * soon as it is open.
@@ -28,6 +30,7 @@ run_watcher() {
   while read -r event <&3; do
     case $event in
       end) exit 0 ;;
+      notify*) handle_notification "$event" && echo "<$1:end:$request_number>" ;;
       poll)
         [ -z "$timer_pid" ] || wait "$timer_pid"
         [ $((poll_count += 1)) -le "$max_poll_count" ] || exit 0
