@@ -24,6 +24,15 @@ export function IframeTerminalHost({ ref, html, backgroundColor, onMessage }: Te
     return () => window.removeEventListener('message', handleMessage);
   }, [onMessage]);
 
+  useEffect(() => {
+    // On a phone, pressing a button leaves the focus in the terminal. A browser would move it.
+    function keepFocus(event: MouseEvent) {
+      if (document.activeElement === iframeRef.current) event.preventDefault();
+    }
+    document.addEventListener('mousedown', keepFocus, { capture: true });
+    return () => document.removeEventListener('mousedown', keepFocus, { capture: true });
+  }, []);
+
   return (
     <iframe
       ref={iframeRef}

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -26,10 +27,12 @@ const CHARACTER_KEYS = [
 interface KeyRowProps {
   controller: TerminalController;
   isDisabled: boolean;
+  /** A control after the last key. */
+  children?: ReactNode;
 }
 
 /** The keys that a phone's keyboard lacks or hides. */
-export function KeyRow({ controller, isDisabled }: KeyRowProps) {
+export function KeyRow({ controller, isDisabled, children }: KeyRowProps) {
   const { deviceControls } = useDependencies();
   const isControlArmed = useStore(controller.store, (state) => state.isControlArmed);
 
@@ -88,6 +91,7 @@ export function KeyRow({ controller, isDisabled }: KeyRowProps) {
             onPress={() => controller.pressKey(key)}
           />
         ))}
+        {children}
       </View>
     </View>
   );

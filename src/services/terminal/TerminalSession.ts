@@ -112,7 +112,8 @@ export class TerminalSession {
     if (!isActive || !transport || !this.size || typeof attach === 'string') this.detach();
     else if (!this.attempt && !this.end) void this.attach(attach, transport, this.size);
 
-    this.store.setState({ status: attach === 'closed' ? 'paneClosed' : this.getStatus() });
+    const status = attach === 'closed' ? 'paneClosed' : this.getStatus();
+    if (status !== this.store.getState().status) this.store.setState({ status });
   }
 
   private getStatus(): TerminalStatus {

@@ -1,0 +1,60 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useController, useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { paneTitleSchema } from '../../services/terminal/paneTitleSchema';
+import { Button } from '../common/Button';
+import { ButtonRow } from '../common/ButtonRow';
+import { Dialog } from '../common/Dialog';
+import { TextField } from '../common/TextField';
+import { showPaneActionError } from './showPaneActionError';
+
+const formSchema = z.object({ title: paneTitleSchema });
+
+interface RenamePaneProps {
+  initialTitle: string;
+  /** A rejection keeps the dialog open with the typed name. */
+  onRename(title: string): Promise<void>;
+  onClose(): void;
+}
+
+export function RenamePaneDialog(props: RenamePaneProps) {
+  return (
+    <Dialog title="Rename pane" onClose={props.onClose}>
+      <RenamePaneForm {...props} />
+    </Dialog>
+  );
+}
+
+function RenamePaneForm({ initialTitle, onRename, onClose }: RenamePaneProps) {
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { title: initialTitle },
+  });
+  const { field, fieldState } = useController({ control, name: 'title' });
+  const submitForm = handleSubmit(({ title }) =>
+    onRename(title).then(onClose, (error) =>
+      showPaneActionError('Could not rename the pane', error),
+    ),
+  );
+
+  return (
+    <>
+      <TextField
+        label="Pane name"
+        value={field.value}
+        error={fieldState.error?.message}
+        autoFocus
+        selectTextOnFocus
+        returnKeyType="done"
+        submitBehavior="submit"
+        onChangeText={field.onChange}
+        onSubmitEditing={() => void submitForm()}
+      />
+      <ButtonRow>
+        <Button label="Cancel" variant="secondary" onPress={onClose} />
+        <Button label="Rename" isBusy={formState.isSubmitting} onPress={() => void submitForm()} />
+      </ButtonRow>
+    </>
+  );
+}
