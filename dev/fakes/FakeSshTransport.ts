@@ -1,6 +1,7 @@
 import { Buffer } from 'buffer';
 import isEqual from 'fast-deep-equal';
 
+import { MAX_EXEC_OUTPUT_BYTES } from '../../src/constants/limits';
 import { CallRegistry, type Call } from '../../src/services/ssh/CallRegistry';
 import { ChannelQueue, type ChannelKind } from '../../src/services/ssh/ChannelQueue';
 import { SshError } from '../../src/services/ssh/SshError';
@@ -8,7 +9,6 @@ import {
   CALL_TIMEOUT_MS,
   CONNECT_TIMEOUT_MS,
   DEAD_LINK_TIMEOUT_MS,
-  MAX_EXEC_OUTPUT_BYTES,
 } from '../../src/services/ssh/sshLimits';
 import type {
   ChannelListener,
@@ -68,7 +68,10 @@ export class FakeSshTransport implements SshTransport {
       await this.sendRequest(host, call);
       host.authenticationAttempts.push(credential);
       if (host.acceptedCredentials?.every((accepted) => !isEqual(accepted, credential))) {
-        throw new SshError('authenticationRefused', `The host refused the ${credential.type}`);
+        call.abort(
+          new SshError('authenticationRefused', `The host refused the ${credential.type}`),
+        );
+        return this.close();
       }
       this.isAuthenticated = true;
     });

@@ -11,6 +11,8 @@ export interface CallOptions {
 export interface Call {
   /** True once the call has been rejected. Its action must then send nothing more. */
   readonly isAborted: boolean;
+  /** Rejects the call, unless it has settled. */
+  abort(error: SshError): void;
   onAbort(listener: () => void): void;
   /** Records that the host may have received the request, which rules out `notStarted`. */
   markSent(): void;
@@ -60,6 +62,7 @@ export class CallRegistry {
         get isAborted() {
           return state === 'aborted';
         },
+        abort,
         onAbort: (listener) => (state === 'aborted' ? listener() : abortListeners.push(listener)),
         markSent: () => (isSent = true),
         restartTimeout,

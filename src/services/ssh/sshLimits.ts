@@ -4,4 +4,3 @@ export const CONNECT_TIMEOUT_MS = 15_000;
 export const CALL_TIMEOUT_MS = 15_000;
 /** A connection that stays silent for this long is dropped. */
 export const DEAD_LINK_TIMEOUT_MS = 9_000;
-export const MAX_EXEC_OUTPUT_BYTES = 8 * 1024 * 1024;
