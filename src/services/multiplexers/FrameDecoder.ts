@@ -1,6 +1,4 @@
-import { Buffer } from 'buffer';
-
-const LINE_FEED = 0x0a;
+import { LineDecoder } from '../common/LineDecoder';
 
 export interface Frame {
   /** The lines before the end marker, each with its line feed. Empty for a heartbeat. */
@@ -11,48 +9,35 @@ export interface Frame {
 
 /** Splits a byte stream into frames, each of which ends with the line `<NONCE:end:NUMBER>`. */
 export class FrameDecoder {
+  private readonly lineDecoder = new LineDecoder();
   private readonly endMarkerPattern: RegExp;
-  private partialLineChunks: Uint8Array[] = [];
   private bodyLines: string[] = [];
-  private byteCount = 0;
+  private bodyLength = 0;
 
   /** `nonce` is alphanumeric. */
   constructor(nonce: string) {
-    this.endMarkerPattern = new RegExp(`^<${nonce}:end:(\\d+)>\\n$`);
+    this.endMarkerPattern = new RegExp(`^<${nonce}:end:(\\d+)>$`);
   }
 
-  /** The size of the incomplete frame. */
+  /** A lower bound on the size of the incomplete frame. */
   get pendingByteCount(): number {
-    return this.byteCount;
+    return this.bodyLength + this.lineDecoder.pendingByteCount;
   }
 
   /** Returns the frames that `bytes` completes. */
   decode(bytes: Uint8Array): Frame[] {
     const frames: Frame[] = [];
-    let startIndex = 0;
-    while (startIndex < bytes.length) {
-      const lineFeedIndex = bytes.indexOf(LINE_FEED, startIndex);
-      const endIndex = lineFeedIndex === -1 ? bytes.length : lineFeedIndex + 1;
-      this.partialLineChunks.push(bytes.subarray(startIndex, endIndex));
-      this.byteCount += endIndex - startIndex;
-      startIndex = endIndex;
-      const frame = lineFeedIndex === -1 ? undefined : this.completeLine();
-      if (frame) frames.push(frame);
+    for (const line of this.lineDecoder.decode(bytes)) {
+      const endMarker = this.endMarkerPattern.exec(line);
+      if (endMarker) {
+        frames.push({ body: this.bodyLines.join(''), requestNumber: Number(endMarker[1]) });
+        this.bodyLines = [];
+        this.bodyLength = 0;
+      } else {
+        this.bodyLines.push(`${line}\n`);
+        this.bodyLength += line.length + 1;
+      }
     }
     return frames;
-  }
-
-  private completeLine(): Frame | undefined {
-    const line = Buffer.concat(this.partialLineChunks).toString('utf8');
-    this.partialLineChunks = [];
-    const endMarker = this.endMarkerPattern.exec(line);
-    if (!endMarker) {
-      this.bodyLines.push(line);
-      return undefined;
-    }
-    const frame = { body: this.bodyLines.join(''), requestNumber: Number(endMarker[1]) };
-    this.bodyLines = [];
-    this.byteCount = 0;
-    return frame;
   }
 }

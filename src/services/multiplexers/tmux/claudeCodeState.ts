@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import type { PaneSnapshot } from '../Multiplexer';
+
+export type ClaudeCodeState = Pick<PaneSnapshot, 'reportedStatus' | 'agentSessionId'>;
+
+const REPORTED_STATUSES = { idle: 'idle', busy: 'working', waiting: 'blocked' } as const;
+
+const stateFileSchema = z.object({
+  sessionId: z
+    .string()
+    .regex(/^\w[\w-]{0,127}$/)
+    .optional()
+    .catch(undefined),
+  status: z.enum(['idle', 'busy', 'waiting']).optional().catch(undefined),
+});
+
+/** Parses Claude Code's `sessions/<pid>.json`. Returns undefined for a missing or partial file. */
+export function parseClaudeCodeState(jsonText: string): ClaudeCodeState | undefined {
+  if (jsonText === '') return undefined;
+  try {
+    const { sessionId, status } = stateFileSchema.parse(JSON.parse(jsonText));
+    return { agentSessionId: sessionId, reportedStatus: status && REPORTED_STATUSES[status] };
+  } catch {
+    return undefined;
+  }
+}
