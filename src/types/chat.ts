@@ -82,16 +82,26 @@ export interface ToolMessage extends BaseMessage, ToolCall, ToolResult {
 
 export type ChatMessage = UserMessage | AgentMessage | ToolMessage | NoticeMessage;
 
+/** Text from the user as the transcript first records it: a prompt, an answer or a denial's reason. */
+export interface RecordedInput {
+  position: number;
+  text: string;
+  at?: number;
+}
+
 export interface Conversation {
   messages: ChatMessage[];
   /** Prompts that the agent has accepted and will read at its next opportunity. */
   queuedMessages: UserMessage[];
+  recordedInputs: RecordedInput[];
 }
 
 export interface TranscriptContent extends Conversation {
   kind: 'transcript';
   /** Differs after `/clear`, a resume of another session, or a replacement of the file. */
   transcriptId: string;
+  /** The position at which the next record will be written. */
+  endPosition: number;
   olderMessages: 'none' | 'available' | 'loading' | 'failed';
 }
 

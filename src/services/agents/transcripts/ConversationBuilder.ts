@@ -4,6 +4,7 @@ import type { TranscriptEvent } from './TranscriptFormat';
 export interface TranscriptEntry {
   /** The id of the message that `event` creates, if it creates one. */
   id: string;
+  position: number;
   at?: number;
   event: TranscriptEvent;
 }
@@ -20,7 +21,7 @@ export class ConversationBuilder {
   /** The latest script of the current turn, until the first tool that it runs replaces it. */
   private scriptIndex?: number;
 
-  getConversation(): Conversation {
+  getConversation(): Pick<Conversation, 'messages' | 'queuedMessages'> {
     return { messages: [...this.messages], queuedMessages: [...this.queuedMessages] };
   }
 

@@ -3,6 +3,7 @@ import isEqual from 'fast-deep-equal';
 import type { SupportedAgent } from '../../../types/agent';
 import type { Conversation } from '../../../types/chat';
 import { ConversationBuilder, type TranscriptEntry } from './ConversationBuilder';
+import { InputLog } from './InputLog';
 import type { TranscriptEvent, TranscriptFormat } from './TranscriptFormat';
 import { parseJson, readObject, readString } from './jsonValues';
 import { getTranscriptFormat } from './transcriptRegistry';
@@ -27,7 +28,8 @@ export class Transcript {
   private readonly format: TranscriptFormat;
   private entries: TranscriptEntry[] = [];
   private builder = new ConversationBuilder();
-  private conversation: Conversation = { messages: [], queuedMessages: [] };
+  private inputLog = new InputLog();
+  private conversation: Conversation = { messages: [], queuedMessages: [], recordedInputs: [] };
 
   constructor(agent: SupportedAgent) {
     this.format = getTranscriptFormat(agent);
@@ -42,16 +44,17 @@ export class Transcript {
     if (entries.length === 0) return;
     for (const entry of entries) {
       this.entries.push(entry);
-      this.builder.addEntry(entry);
+      this.applyEntry(entry);
     }
-    this.conversation = this.builder.getConversation();
+    this.updateConversation();
   }
 
   /** Replays the later events, since a result among them can belong to a call in `lines`. */
   prependLines(lines: TranscriptLine[]): void {
     this.entries = lines.flatMap((line) => this.parseLine(line)).concat(this.entries);
     this.builder = new ConversationBuilder();
-    for (const entry of this.entries) this.builder.addEntry(entry);
+    this.inputLog = new InputLog();
+    for (const entry of this.entries) this.applyEntry(entry);
 
     const previousById = new Map(
       this.conversation.messages.map((message) => [message.id, message]),
@@ -60,16 +63,27 @@ export class Transcript {
       const previousMessage = previousById.get(message.id);
       return previousMessage && isEqual(previousMessage, message) ? previousMessage : message;
     });
-    this.conversation = this.builder.getConversation();
+    this.updateConversation();
+  }
+
+  private applyEntry(entry: TranscriptEntry): void {
+    this.builder.addEntry(entry);
+    this.inputLog.addEntry(entry);
+  }
+
+  private updateConversation(): void {
+    const recordedInputs = this.inputLog.getInputs();
+    this.conversation = { ...this.builder.getConversation(), recordedInputs };
   }
 
   private parseLine({ position, json }: TranscriptLine): TranscriptEntry[] {
-    if (json === undefined) return [{ id: `${position}.0`, event: OVERSIZED_RECORD_EVENT }];
+    if (json === undefined)
+      return [{ id: `${position}.0`, position, event: OVERSIZED_RECORD_EVENT }];
     // trim() also removes a byte order mark.
     const record = readObject(parseJson(json.trim()));
     const at = Date.parse(readString(record.timestamp)) || undefined;
     return this.format
       .parseRecord(record)
-      .map((event, index) => ({ id: `${position}.${index}`, at, event }));
+      .map((event, index) => ({ id: `${position}.${index}`, position, at, event }));
   }
 }
