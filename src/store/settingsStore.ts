@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { MAX_FONT_SIZE, MIN_FONT_SIZE } from '../constants/limits';
+import { clampFontSize } from '../services/terminal/clampFontSize';
 import type { Settings } from '../types/settings';
 import { createPersistedStore, type PersistedStore } from './persistence/createPersistedStore';
 import { settingsSchema } from './persistence/schemas';
@@ -57,8 +57,4 @@ export function createSettingsStore(dependencies: StoreDependencies): SettingsSt
       },
     };
   });
-}
-
-function clampFontSize(fontSize: number): number {
-  return Math.min(MAX_FONT_SIZE, Math.max(MIN_FONT_SIZE, Math.round(fontSize)));
 }
