@@ -1,0 +1,89 @@
+import isEqual from 'fast-deep-equal';
+
+import type { PaneKey } from '../../types/pane';
+import type { Draft, ImageAttachment } from '../../types/reply';
+import type { SessionContext } from '../session/SessionContext';
+import { answerPrompt, dismissPrompt } from './answerPrompt';
+import type { PaneWriter } from './PaneWriter';
+import { createKeyStep, planTextStep } from './planPromptStep';
+import { ReplyRejectedError } from './replyErrors';
+import { isSlashCommand, padPlainText, padTextEnd } from './replyText';
+import { countPastedParts, type Message, type UnsubmittedMessage } from './unsubmittedMessage';
+import { uploadImages } from './uploadImages';
+
+type ProgressListener = (fraction: number) => void;
+
+/** An agent attaches an image only if its path is a paste of its own. */
+function listPastes({ text, imagePaths, previousInputText }: UnsubmittedMessage): string[] {
+  if (text.trim() === '') return imagePaths;
+  if (imagePaths.length === 0 && isSlashCommand(text)) return [padTextEnd(text)];
+  // The space keeps the text apart from an image or from a draft that was typed on the host.
+  const isAppended = imagePaths.length > 0 || previousInputText !== '';
+  return [...imagePaths, padPlainText(isAppended ? ` ${text}` : text)];
+}
+
+/** Delivers drafts, and remembers what an attempt left behind so that a retry does not double it. */
+export class MessageSender {
+  private readonly unsubmittedMessages = new Map<PaneKey, UnsubmittedMessage>();
+  private readonly uploads = new Map<PaneKey, { previewUris: string[]; paths: string[] }>();
+
+  constructor(
+    private readonly context: SessionContext,
+    private readonly createUuid: () => string,
+  ) {}
+
+  /** `draft.text` is normalized. If the snapshot shows a prompt, its `textDelivery` applies. */
+  async sendDraft(writer: PaneWriter, draft: Draft, onProgress?: ProgressListener): Promise<void> {
+    const { key: paneKey, prompt } = writer.target.pane;
+    if (prompt?.textDelivery === 'unsupported') throw new ReplyRejectedError('inputBoxUnavailable');
+    const imagePaths = await this.uploadOnce(paneKey, draft.images, onProgress);
+
+    if (prompt?.textDelivery === 'answer') {
+      // A dialog's field attaches nothing, so the agent gets the paths to read.
+      const answer = padPlainText([draft.text, ...imagePaths].join(' ').trim());
+      await answerPrompt(writer, (state) => planTextStep(state, answer));
+    } else {
+      if (prompt) await dismissPrompt(writer);
+      await this.submitMessage(writer, { text: draft.text, imagePaths });
+    }
+    this.uploads.delete(paneKey);
+  }
+
+  private async uploadOnce(
+    paneKey: PaneKey,
+    images: ImageAttachment[],
+    onProgress?: ProgressListener,
+  ): Promise<string[]> {
+    if (images.length === 0) return [];
+    const previewUris = images.map(({ previewUri }) => previewUri);
+    const upload = this.uploads.get(paneKey);
+    if (upload && isEqual(upload.previewUris, previewUris)) return upload.paths;
+    const options = { createUuid: this.createUuid, onProgress };
+    const paths = await uploadImages(this.context.getTransport(), images, options);
+    this.uploads.set(paneKey, { previewUris, paths });
+    return paths;
+  }
+
+  private async submitMessage(writer: PaneWriter, message: Message): Promise<void> {
+    const paneKey = writer.target.pane.key;
+    const inputText = await writer.readInputBox();
+    if (writer.screen.prompt) throw new ReplyRejectedError('inputBoxUnavailable');
+
+    const earlier = this.unsubmittedMessages.get(paneKey);
+    const pastedCount = earlier ? countPastedParts(earlier, inputText) : 0;
+    const isRetry =
+      earlier?.text === message.text && isEqual(earlier.imagePaths, message.imagePaths);
+    if (pastedCount === 'mixed' || (pastedCount > 0 && !isRetry)) {
+      throw new ReplyRejectedError('inputNotEmpty');
+    }
+
+    const current =
+      earlier && pastedCount > 0 ? earlier : { ...message, previousInputText: inputText };
+    this.unsubmittedMessages.set(paneKey, current);
+    for (const text of listPastes(current).slice(pastedCount)) {
+      await writer.writeToInputBox({ input: { type: 'paste', text }, isFinal: false });
+    }
+    await writer.writeToInputBox(createKeyStep('Enter', true));
+    this.unsubmittedMessages.delete(paneKey);
+  }
+}

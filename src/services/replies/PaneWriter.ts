@@ -1,0 +1,95 @@
+import type { SupportedAgent } from '../../types/agent';
+import type { AgentScreen } from '../../types/agentScreen';
+import type { PaneInput, WriteGuard } from '../../types/paneWrite';
+import { getAgentDefinition } from '../agents/agentRegistry';
+import { parseAgentScreen } from '../agents/parseAgentScreen';
+import { createNonce } from '../common/createNonce';
+import { sleep } from '../common/sleep';
+import type { PaneTarget } from '../session/SessionContext';
+import { hasSshErrorCode } from '../ssh/SshError';
+import { ReplyRejectedError, WriteInterruptedError } from './replyErrors';
+
+/**
+ * An agent needs this long to take a paste before the next input. Codex holds its dialogs back
+ * for 1 s after a paste, so a longer delay would let one open before Enter.
+ */
+const PASTE_DELAY_MS = 300;
+const REDRAW_POLL_INTERVAL_MS = 50;
+const REDRAW_TIMEOUT_MS = 4000;
+
+export interface ReplyStep {
+  input: PaneInput;
+  /** True for the input that submits the reply. */
+  isFinal: boolean;
+}
+
+/** The guarded writes of one reply. Each write expects the token that the one before it stored. */
+export class PaneWriter {
+  /** Starts as the screen of the snapshot that the user saw. */
+  screen: AgentScreen;
+  private replyToken: string;
+
+  constructor(
+    readonly target: PaneTarget,
+    readonly agent: SupportedAgent,
+  ) {
+    const { screenText, terminalTitle, replyToken } = target.snapshot;
+    this.screen = parseAgentScreen(agent, screenText, terminalTitle);
+    this.replyToken = replyToken;
+  }
+
+  /** Reads the screen again, and returns the pane's current reply token. */
+  async captureScreen(): Promise<string> {
+    const { multiplexer, snapshot } = this.target;
+    const { screenText, replyToken } = await multiplexer.capturePane(snapshot.id);
+    this.screen = parseAgentScreen(this.agent, screenText, snapshot.terminalTitle);
+    return replyToken;
+  }
+
+  /**
+   * Starts a reply that answers no prompt, and so does not depend on the snapshot, which can
+   * predate this device's previous reply. Returns the text in the input box.
+   */
+  async readInputBox(): Promise<string> {
+    this.replyToken = await this.captureScreen();
+    if (this.screen.inputText === undefined) throw new ReplyRejectedError('inputBoxUnavailable');
+    return this.screen.inputText;
+  }
+
+  /** Returns false if no capture satisfies `predicate` within `timeoutMs`. */
+  async waitForScreen(
+    predicate: (screen: AgentScreen) => boolean,
+    timeoutMs = REDRAW_TIMEOUT_MS,
+  ): Promise<boolean> {
+    const deadline = Date.now() + timeoutMs;
+    do {
+      await sleep(REDRAW_POLL_INTERVAL_MS);
+      await this.captureScreen();
+      if (predicate(this.screen)) return true;
+    } while (Date.now() < deadline);
+    return false;
+  }
+
+  /** Returns false, with nothing written, if the screen does not satisfy `guard`. */
+  async write(guard: WriteGuard, { input, isFinal }: ReplyStep): Promise<boolean> {
+    const { multiplexer, snapshot } = this.target;
+    const tokens = { expectedToken: this.replyToken, newToken: createNonce() };
+    const outcome = await multiplexer
+      .writeToPane(snapshot.id, { guard, input }, tokens)
+      .catch((error: unknown) => {
+        throw hasSshErrorCode(error, 'notStarted')
+          ? new ReplyRejectedError('disconnected')
+          : new WriteInterruptedError(tokens, isFinal);
+      });
+    if (outcome === 'conflict') throw new ReplyRejectedError('conflict');
+    if (outcome === 'screenChanged') return false;
+    this.replyToken = tokens.newToken;
+    if (input.type === 'paste') await sleep(PASTE_DELAY_MS);
+    return true;
+  }
+
+  async writeToInputBox(step: ReplyStep): Promise<void> {
+    const isWritten = await this.write(getAgentDefinition(this.agent).inputBoxGuard, step);
+    if (!isWritten) throw new ReplyRejectedError('inputBoxUnavailable');
+  }
+}
