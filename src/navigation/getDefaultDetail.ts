@@ -1,8 +1,10 @@
+import { isSupportedAgent } from '../services/agents/agentRegistry';
 import type { Pane } from '../types/pane';
 import type { SessionDetail } from './routes';
 
-/** A pane opens as a chat if the app can parse its agent, and as a terminal otherwise. */
-export function getDefaultDetail(pane: Pane): SessionDetail {
-  const hasChat = pane.agent !== 'none' && pane.agent !== 'other';
-  return { view: hasChat ? 'chat' : 'terminal', paneKey: pane.key };
+/** A running agent whose screen the app understands opens as a chat; any other pane opens as a terminal. */
+export function getDefaultDetail({ agent, agentStatus, key, prompt }: Pane): SessionDetail {
+  const hasChat =
+    isSupportedAgent(agent) && agentStatus !== 'exited' && prompt?.subject !== 'unrecognized';
+  return { view: hasChat ? 'chat' : 'terminal', paneKey: key };
 }

@@ -29,6 +29,8 @@ export interface PaneDescription {
   agent: AgentKind;
   /** The multiplexer's name for an agent of kind `other`. */
   agentName?: string;
+  /** The agent's session id, if the multiplexer or the agent's state file reports it. */
+  agentSessionId?: string;
   active: boolean;
 }
 

@@ -5,6 +5,8 @@ export type ReplyRejectionReason =
   | 'inputBoxUnavailable'
   /** Another reply to the pane is running or came first, or the pane's input is disabled. */
   | 'conflict'
+  /** The input box holds part of an earlier message, which no key can clear safely. */
+  | 'inputNotEmpty'
   | 'disconnected'
   | 'textTooLong'
   | 'uploadFailed';
@@ -36,6 +38,8 @@ export type DeliveryState = 'sending' | 'sent' | 'notSent' | 'unknown';
 /** A message from the composer that has not appeared in the transcript. */
 export interface OutgoingMessage extends Draft {
   id: string;
+  /** The prompt that was open when the user sent the message. */
+  promptId?: string;
   deliveryState: DeliveryState;
   rejectionReason?: ReplyRejectionReason;
   /** From 0 to 1, while images upload. */

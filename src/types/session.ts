@@ -12,6 +12,8 @@ export type ConnectionFailure =
   | { code: 'storageFailed' }
   /** The server speaks no SSH, shares no algorithm with the client or failed the key exchange. */
   | { code: 'handshakeFailed' }
+  /** The login succeeded and the host did not run the detection command. */
+  | { code: 'detectionFailed' }
   /** The connection dropped and every retry failed. */
   | { code: 'connectionLost' }
   | { code: 'hostKeyMismatch'; knownHostKey: KnownHostKey; offeredHostKey: HostKey };

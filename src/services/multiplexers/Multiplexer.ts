@@ -22,8 +22,6 @@ export interface PaneSnapshot extends PaneDescription, PaneCapture {
   isDead: boolean;
   /** The status according to the multiplexer or the agent's own state file. */
   reportedStatus?: Exclude<AgentStatus, 'exited'>;
-  /** The agent's session id, if the multiplexer or the agent's state file reports it. */
-  agentSessionId?: string;
 }
 
 /** `screenText` is the visible screen of a pane that has an agent, and empty for other panes. */
@@ -123,6 +121,8 @@ export interface Multiplexer {
   closePane(paneId: string): Promise<void>;
   /** Splits `paneId`, or creates a window or tab if there is no room. Returns the new pane's id. */
   createPane(paneId: string, startDirectory?: string): Promise<string>;
+  /** True if `createSession` can succeed in the state that `snapshot` describes. */
+  canCreateSession(snapshot: MultiplexerSnapshot): boolean;
   /** Creates a session or workspace. Returns the id of its pane. */
   createSession(startDirectory?: string): Promise<string>;
 }

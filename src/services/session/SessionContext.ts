@@ -18,7 +18,7 @@ export interface SessionContext {
    * since connecting or resuming. `closed` means that a current snapshot lacks the pane.
    */
   getPaneTarget(paneKey: PaneKey): PaneTarget | 'unavailable' | 'closed';
-  /** True once the session has been closed; it never connects again. */
+  /** True after the user has left the session, when no reconnection is to be expected. */
   isClosed(): boolean;
   /** Resolves when the state reflects every change made before the call. Never rejects. */
   refresh(): Promise<void>;

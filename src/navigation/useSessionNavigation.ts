@@ -1,0 +1,73 @@
+import { CommonActions } from '@react-navigation/native';
+import { useCallback } from 'react';
+
+import { useBackHandler } from '../hooks/useBackHandler';
+import type { Pane } from '../types/pane';
+import { getDefaultDetail } from './getDefaultDetail';
+import type { SessionDetail, StackScreenProps } from './routes';
+
+/**
+ * On a phone a chat or terminal is pushed as another Session route; beside a sidebar it replaces
+ * the `detail` of the current route. The route survives a rotation between the two layouts.
+ */
+export function useSessionNavigation(
+  { navigation, route }: StackScreenProps<'Session'>,
+  { isSplit, isFocused }: { isSplit: boolean; isFocused: boolean },
+) {
+  const { hostId, detail } = route.params;
+
+  const openDetail = useCallback(
+    (nextDetail: SessionDetail) => {
+      if (isSplit) navigation.setParams({ detail: nextDetail });
+      // A double tap must not push the route twice.
+      else if (navigation.isFocused()) navigation.push('Session', { hostId, detail: nextDetail });
+    },
+    [hostId, isSplit, navigation],
+  );
+  const openPane = useCallback((pane: Pane) => openDetail(getDefaultDetail(pane)), [openDetail]);
+
+  function getPreviousParams() {
+    const { routes } = navigation.getState();
+    const previousRoute = routes[routes.findIndex(({ key }) => key === route.key) - 1];
+    return previousRoute?.name === 'Session'
+      ? (previousRoute.params as typeof route.params)
+      : undefined;
+  }
+
+  /** Returns to the route below, or shows the tree if this is the session's only route. */
+  function closeDetail() {
+    if (getPreviousParams()) navigation.goBack();
+    else navigation.setParams({ detail: undefined });
+  }
+  useBackHandler(closeDetail, isFocused && !isSplit && detail !== undefined);
+
+  /** Moves between a pane's chat and its terminal without growing the stack at each step. */
+  function switchView(nextDetail: SessionDetail) {
+    const previousDetail = getPreviousParams()?.detail;
+    const isPreviousDetail =
+      previousDetail?.view === nextDetail.view && previousDetail.paneKey === nextDetail.paneKey;
+    if (isPreviousDetail) navigation.goBack();
+    else openDetail(nextDetail);
+  }
+
+  /** Returns to the session's first route, without its detail. */
+  function showTree() {
+    const { routes } = navigation.getState();
+    const index = routes.findIndex(({ name }) => name === 'Session');
+    const treeRoute = { key: routes[index]?.key, name: 'Session', params: { hostId } };
+    navigation.dispatch(
+      CommonActions.reset({ index, routes: [...routes.slice(0, index), treeRoute] }),
+    );
+  }
+
+  return {
+    openDetail,
+    openPane,
+    closeDetail,
+    switchView,
+    showTree,
+    replaceDetail: (nextDetail: SessionDetail, nextHostId = hostId) =>
+      navigation.setParams({ hostId: nextHostId, detail: nextDetail }),
+    leaveSession: () => navigation.popToTop(),
+  };
+}

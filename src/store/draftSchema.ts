@@ -1,0 +1,38 @@
+import { z } from 'zod';
+
+import { MAX_REPLY_BYTES } from '../constants/limits';
+import type { Draft, OutgoingMessage } from '../types/reply';
+
+/** What the user has written to one pane and the agent has not yet received. */
+export interface PaneDraft extends Draft {
+  outgoingMessages: OutgoingMessage[];
+}
+
+// The schemas apply to reads and writes alike. Images stay in memory, and text is stored up to the
+// size that can be sent, because Android cannot read an item of several megabytes.
+const textSchema = z.string().transform((text) => text.slice(0, MAX_REPLY_BYTES));
+
+const outgoingMessageSchema = z
+  .object({
+    id: z.string(),
+    text: textSchema,
+    deliveryState: z.enum(['sending', 'sent', 'notSent', 'unknown']),
+  })
+  .transform((message): OutgoingMessage => ({
+    ...message,
+    images: [],
+    // If the app ends during a send, the message may or may not have arrived.
+    deliveryState: message.deliveryState === 'sending' ? 'unknown' : message.deliveryState,
+  }));
+
+const paneDraftSchema = z
+  .object({ text: textSchema, outgoingMessages: z.array(outgoingMessageSchema) })
+  .transform(({ text, outgoingMessages }): PaneDraft => ({
+    text,
+    images: [],
+    outgoingMessages: outgoingMessages.filter(
+      (message) => message.deliveryState !== 'sent' && message.text !== '',
+    ),
+  }));
+
+export const draftDataSchema = z.object({ drafts: z.record(z.string(), paneDraftSchema) });
