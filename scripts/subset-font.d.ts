@@ -3,6 +3,7 @@ declare module 'subset-font' {
     targetFormat: 'sfnt' | 'woff' | 'woff2';
     keepFeatures: string[];
     noHinting: boolean;
+    notdefOutline: boolean;
   }
 
   export default function subsetFont(

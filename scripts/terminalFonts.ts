@@ -39,15 +39,6 @@ const EMBEDDED_FONTS: EmbeddedFont[] = [
     descriptors: `font-family:"${TEXT_FONT_FAMILY}";font-weight:700`,
   },
   {
-    modulePath: 'dejavu-fonts-ttf/ttf/DejaVuMathTeXGyre.ttf',
-    ranges: [
-      [0x203b, 0x203b],
-      [0x27f0, 0x27ff],
-      [0x2900, 0x29ff],
-    ],
-    descriptors: describeSymbolFace(75),
-  },
-  {
     modulePath: '@expo-google-fonts/noto-sans-symbols/400Regular/NotoSansSymbols_400Regular.ttf',
     ranges: [
       [0x2300, 0x23ff],
@@ -84,6 +75,7 @@ async function createFontFaceRule({ modulePath, ranges, descriptors }: EmbeddedF
     targetFormat: 'woff',
     keepFeatures: [],
     noHinting: true,
+    notdefOutline: true,
   });
   return `@font-face{${descriptors};src:url(data:font/woff;base64,${subset.toString('base64')})}`;
 }

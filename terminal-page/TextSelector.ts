@@ -94,14 +94,19 @@ export class TextSelector {
 
   private hasText(offset: number): boolean {
     const cell = this.getLineAt(offset)?.getCell(offset % this.emulator.terminal.cols);
-    // The second half of a wide character has no width and no characters.
-    return cell !== undefined && (cell.getWidth() === 0 || cell.getChars().trim() !== '');
+    if (!cell) return false;
+    if (cell.getChars() !== '') return cell.getChars() !== ' ';
+    // A wide character leaves empty its second cell, and a row's last cell if it had to wrap.
+    return cell.getWidth() === 0 || (this.isRowEnd(offset) && this.isSameLine(offset));
+  }
+
+  private isRowEnd(offset: number): boolean {
+    return (offset + 1) % this.emulator.terminal.cols === 0;
   }
 
   /** Whether the cell after `offset` is on the same row, or on a row that continues it. */
   private isSameLine(offset: number): boolean {
-    const isRowEnd = (offset + 1) % this.emulator.terminal.cols === 0;
-    return !isRowEnd || this.getLineAt(offset + 1)?.isWrapped === true;
+    return !this.isRowEnd(offset) || this.getLineAt(offset + 1)?.isWrapped === true;
   }
 
   private positionHandles(): void {

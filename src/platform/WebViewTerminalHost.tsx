@@ -6,6 +6,9 @@ import type { TerminalHostProps } from '../types/terminalHost';
 /** The WebView opens a URL outside this list in the browser, without asking the app. */
 const EVERY_ORIGIN = ['*'];
 
+/** The WebView warns if this array's identity changes, and Android accepts no plain string. */
+const NO_DATA_DETECTORS: ['none'] = ['none'];
+
 /** iOS asks about the load of the page itself, whose URL is `about:blank`. */
 function isPageLoad({ url }: WebViewNavigation): boolean {
   return url === 'about:blank';
@@ -46,7 +49,7 @@ export function WebViewTerminalHost({ ref, html, backgroundColor, onMessage }: T
       allowFileAccess={false}
       domStorageEnabled={false}
       allowsLinkPreview={false}
-      dataDetectorTypes={['none']}
+      dataDetectorTypes={NO_DATA_DETECTORS}
       keyboardDisplayRequiresUserAction={false}
       hideKeyboardAccessoryView
       // The page scrolls and zooms by itself, and its type size ignores the system's font scale.

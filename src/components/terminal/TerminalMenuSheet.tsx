@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { isSupportedAgent } from '../../services/agents/agentRegistry';
 import { colors } from '../../theme';
 import type { Pane } from '../../types/pane';
 import { Card } from '../common/Card';
@@ -30,7 +31,7 @@ export function TerminalMenuSheet(props: TerminalMenuSheetProps) {
   return (
     <Sheet title={title} subtitle={pane?.locationLabel} onClose={onClose}>
       <Card isPadded={false} style={styles.card}>
-        {pane && hasChat(pane) && (
+        {pane && isSupportedAgent(pane.agent) && (
           <>
             <ListRow
               icon="message-square"
@@ -62,10 +63,6 @@ export function TerminalMenuSheet(props: TerminalMenuSheetProps) {
       </Card>
     </Sheet>
   );
-}
-
-function hasChat({ agent }: Pane): boolean {
-  return agent !== 'none' && agent !== 'other';
 }
 
 const styles = StyleSheet.create({
