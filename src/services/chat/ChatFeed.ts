@@ -28,7 +28,7 @@ export class ChatFeed {
     isPaneClosed: false,
   }));
 
-  private readonly unsubscribe: () => void;
+  private unsubscribe?: () => void;
   private reader?: TranscriptReader;
   /** What the snapshot said about the session when the reader's file was last identified. */
   private readerSessionKey?: string;
@@ -39,8 +39,11 @@ export class ChatFeed {
   constructor(
     private readonly context: SessionContext,
     private readonly paneKey: PaneKey,
-  ) {
-    this.unsubscribe = context.subscribe(() => this.handleContextChange());
+  ) {}
+
+  /** Reads until `dispose`, after which it may be called again. */
+  start(): void {
+    this.unsubscribe = this.context.subscribe(() => this.handleContextChange());
     this.handleContextChange();
   }
 
@@ -58,7 +61,7 @@ export class ChatFeed {
   }
 
   dispose(): void {
-    this.unsubscribe();
+    this.unsubscribe?.();
     this.suspend();
   }
 

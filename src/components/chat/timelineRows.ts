@@ -1,0 +1,66 @@
+import { format, isSameDay, isSameYear, subDays } from 'date-fns';
+
+import type { ChatContent, ChatMessage, TranscriptContent, UserMessage } from '../../types/chat';
+import type { OutgoingMessage } from '../../types/reply';
+
+const SEPARATOR_GAP_MS = 15 * 60_000;
+
+export type TimelineRow = { key: string } & (
+  | { type: 'message'; message: ChatMessage; timeLabel?: string }
+  | { type: 'capture'; text: string }
+  | { type: 'working'; agentName: string }
+  | { type: 'queued'; message: UserMessage }
+  | { type: 'outgoing'; message: OutgoingMessage }
+);
+
+/** Returns the rows for what the host holds. */
+export function createContentRows(content: ChatContent, now: number): TimelineRow[] {
+  if (content.kind === 'capture') return [{ type: 'capture', key: 'capture', text: content.text }];
+  return content.kind === 'transcript' ? createMessageRows(content, now) : [];
+}
+
+/** Returns the rows that stay below the conversation. `workingAgentName` is set while it works. */
+export function createTrailingRows(
+  content: ChatContent,
+  outgoingMessages: readonly OutgoingMessage[],
+  workingAgentName: string | undefined,
+): TimelineRow[] {
+  const queuedMessages = content.kind === 'transcript' ? content.queuedMessages : [];
+  const workingRows: TimelineRow[] = workingAgentName
+    ? [{ type: 'working', key: 'working', agentName: workingAgentName }]
+    : [];
+  return [
+    ...workingRows,
+    ...queuedMessages.map((message): TimelineRow => ({ type: 'queued', key: message.id, message })),
+    ...outgoingMessages.map((message): TimelineRow => ({
+      type: 'outgoing',
+      key: message.id,
+      message,
+    })),
+  ];
+}
+
+function createMessageRows(
+  { messages, olderMessages }: TranscriptContent,
+  now: number,
+): TimelineRow[] {
+  // The first row of a page gets no label that an older page could take away, which would move it.
+  let previousAt = olderMessages === 'none' ? -Infinity : Infinity;
+  return messages.map((message) => {
+    const { at } = message;
+    const hasGap = at !== undefined && at - previousAt >= SEPARATOR_GAP_MS;
+    previousAt = at ?? previousAt;
+    return {
+      type: 'message',
+      key: message.id,
+      message,
+      timeLabel: hasGap ? formatTime(at, now) : undefined,
+    };
+  });
+}
+
+function formatTime(at: number, now: number): string {
+  if (isSameDay(at, now)) return format(at, "'Today' HH:mm");
+  if (isSameDay(at, subDays(now, 1))) return format(at, "'Yesterday' HH:mm");
+  return format(at, isSameYear(at, now) ? 'EEE d MMM, HH:mm' : 'd MMM yyyy, HH:mm');
+}
