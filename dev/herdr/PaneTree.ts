@@ -1,0 +1,141 @@
+import { randomBytes } from 'node:crypto';
+
+import { createTaskQueue } from '../../src/services/common/createTaskQueue';
+import { ListenerSet } from '../fakes/ListenerSet';
+import { formatPane, HerdrApiError, type HerdrStatus, type ModelPane } from './herdrResponses';
+import type { PaneBackend } from './PaneBackend';
+
+export interface HerdrEvent {
+  /** The name under which a client subscribes, such as `pane.closed`. */
+  type: string;
+  paneId: string;
+  data: object;
+}
+
+export interface TreePane extends ModelPane {
+  processId?: number;
+  /** Replaces the status that the screen implies, as a hook or another detection rule would. */
+  forcedStatus?: HerdrStatus;
+}
+
+export interface PaneOptions extends Partial<
+  Pick<
+    TreePane,
+    'workspaceLabel' | 'tabLabel' | 'directory' | 'width' | 'height' | 'label' | 'agent'
+  > &
+    Pick<TreePane, 'agentSessionId' | 'forcedStatus'>
+> {
+  /** The pane joins this workspace and this tab. Each is created if its id is not given. */
+  workspaceId?: string;
+  tabId?: string;
+  /** A shell command line. Defaults to the login shell. */
+  command?: string;
+}
+
+function createTerminalId(): string {
+  return `term_${randomBytes(7).toString('hex')}`;
+}
+
+/** The panes of one herdr session, and the events of their changes. */
+export class PaneTree {
+  readonly events = new ListenerSet<[HerdrEvent]>();
+  readonly backend: PaneBackend;
+  panes: TreePane[] = [];
+  private readonly homeDirectory: string;
+  private readonly counters = new Map<string, number>();
+  private readonly enqueue = createTaskQueue();
+  private statusSequenceNumber = 0;
+
+  constructor(backend: PaneBackend, homeDirectory: string) {
+    this.backend = backend;
+    this.homeDirectory = homeDirectory;
+  }
+
+  getPane(paneId: string | undefined): TreePane {
+    const pane = this.panes.find((candidate) => candidate.paneId === paneId);
+    if (!pane) throw new HerdrApiError('pane_not_found', `pane ${paneId} not found`);
+    return pane;
+  }
+
+  createPane({ command, ...options }: PaneOptions): Promise<TreePane> {
+    return this.enqueue(async () => {
+      const workspaceId = options.workspaceId ?? this.createId('w');
+      const tabId = options.tabId ?? this.createId(`${workspaceId}:t`);
+      const workspace = this.panes.find((pane) => pane.workspaceId === workspaceId);
+      const tab = this.panes.find((pane) => pane.tabId === tabId);
+      const pane: TreePane = {
+        ...options,
+        workspaceId,
+        workspaceLabel: workspace?.workspaceLabel ?? options.workspaceLabel ?? workspaceId,
+        tabId,
+        tabLabel: tab?.tabLabel ?? options.tabLabel ?? '1',
+        paneId: this.createId(`${workspaceId}:p`),
+        terminalId: createTerminalId(),
+        directory: options.directory ?? this.homeDirectory,
+        width: options.width ?? 120,
+        height: options.height ?? 40,
+        status: 'unknown',
+        statusSequenceNumber: 0,
+      };
+      await this.backend.createPane(pane, command);
+      this.panes.push(pane);
+      this.emit('pane.created', pane, { pane: formatPane(pane) });
+      return pane;
+    });
+  }
+
+  async closePane(paneId: string): Promise<void> {
+    await this.backend.closePane(this.getPane(paneId).paneId);
+    await this.synchronize();
+  }
+
+  /** Reports that an agent started in the pane, or with `undefined` that it exited. */
+  setAgent(paneId: string, agent: string | undefined): void {
+    const pane = this.getPane(paneId);
+    pane.agent = agent;
+    this.emit('pane.agent_detected', pane, { agent });
+  }
+
+  renewTerminalIds(): void {
+    for (const pane of this.panes) pane.terminalId = createTerminalId();
+  }
+
+  /** Reads every pane's program and screen, as herdr's detection does. */
+  synchronize(): Promise<void> {
+    return this.enqueue(async () => {
+      const states = await this.backend.listPanes();
+      for (const pane of this.panes) {
+        const state = states.get(pane.paneId);
+        if (!state) {
+          this.panes = this.panes.filter((other) => other !== pane);
+          this.emit('pane.closed', pane);
+          continue;
+        }
+        pane.processId = state.processId;
+        pane.terminalTitle = state.terminalTitle;
+        pane.directory = state.directory || pane.directory;
+        this.setStatus(pane, pane.agent ? (pane.forcedStatus ?? state.screenStatus) : 'unknown');
+      }
+    });
+  }
+
+  private setStatus(pane: TreePane, status: HerdrStatus): void {
+    if (pane.status === status) return;
+    this.statusSequenceNumber += 1;
+    pane.status = status;
+    pane.statusSequenceNumber = this.statusSequenceNumber;
+    this.emit('pane.agent_status_changed', pane, { agent: pane.agent, agent_status: status });
+  }
+
+  private emit(type: string, { paneId, workspaceId }: TreePane, fields: object = {}): void {
+    const data = { pane_id: paneId, workspace_id: workspaceId, ...fields };
+    this.events.emit({ type, paneId, data });
+  }
+
+  /** herdr's counters continue with letters after 9. */
+  private createId(prefix: string): string {
+    const count = (this.counters.get(prefix) ?? 0) + 1;
+    this.counters.set(prefix, count);
+    return `${prefix}${count.toString(32).toUpperCase()}`;
+  }
+}
