@@ -52,12 +52,12 @@ export function useSessionNavigation(
 
   /** Returns to the session's first route, without its detail. */
   function showTree() {
-    const { routes } = navigation.getState();
-    const index = routes.findIndex(({ name }) => name === 'Session');
-    const treeRoute = { key: routes[index]?.key, name: 'Session', params: { hostId } };
-    navigation.dispatch(
-      CommonActions.reset({ index, routes: [...routes.slice(0, index), treeRoute] }),
-    );
+    const state = navigation.getState();
+    const index = state.routes.findIndex(({ name }) => name === 'Session');
+    const routes = state.routes
+      .slice(0, index + 1)
+      .map((other) => (other.name === 'Session' ? { ...other, params: { hostId } } : other));
+    navigation.dispatch(CommonActions.reset({ ...state, index, routes }));
   }
 
   return {
