@@ -1,0 +1,18 @@
+import { SwitchRow } from '../forms/SwitchRow';
+
+interface WatchSwitchProps {
+  isWatched: boolean;
+  onChange(isWatched: boolean): void;
+}
+
+export function WatchSwitch({ isWatched, onChange }: WatchSwitchProps) {
+  return (
+    <SwitchRow
+      icon="eye"
+      label="Watch from Hosts"
+      detail="Stay connected while Beckon is open, and list the agents that need you"
+      isOn={isWatched}
+      onChange={onChange}
+    />
+  );
+}
