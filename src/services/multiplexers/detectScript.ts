@@ -23,7 +23,11 @@ find_binaries() {
 run_with_timeout() {
   "$@" </dev/null &
   command_pid=$!
-  { sleep ${TIMEOUT_SECONDS} && kill -9 "$command_pid"; } >/dev/null &
+  {
+    trap 'kill "$!"; exit' TERM
+    sleep ${TIMEOUT_SECONDS} &
+    wait "$!" && kill -9 "$command_pid"
+  } >/dev/null &
   wait "$command_pid"
   exit_code=$?
   kill "$!"
