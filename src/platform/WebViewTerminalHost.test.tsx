@@ -34,7 +34,9 @@ function getNativeView() {
 }
 
 function emitNativeEvent(handlerName: string, nativeEvent: object): void {
-  act(() => getNativeView()?.props[handlerName]({ nativeEvent }));
+  act(() => {
+    getNativeView()?.props[handlerName]({ nativeEvent });
+  });
 }
 
 beforeEach(() => jest.clearAllMocks());

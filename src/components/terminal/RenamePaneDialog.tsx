@@ -1,15 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { paneTitleSchema } from '../../services/terminal/paneTitleSchema';
+import { nameSchema } from '../../services/common/nameSchema';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
 import { Dialog } from '../common/Dialog';
-import { TextField } from '../common/TextField';
+import { FormTextField } from '../forms/FormTextField';
 import { showPaneActionError } from './showPaneActionError';
 
-const formSchema = z.object({ title: paneTitleSchema });
+const formSchema = z.object({ title: nameSchema });
 
 interface RenamePaneProps {
   initialTitle: string;
@@ -31,7 +31,6 @@ function RenamePaneForm({ initialTitle, onRename, onClose }: RenamePaneProps) {
     resolver: zodResolver(formSchema),
     defaultValues: { title: initialTitle },
   });
-  const { field, fieldState } = useController({ control, name: 'title' });
   const submitForm = handleSubmit(({ title }) =>
     onRename(title).then(onClose, (error) =>
       showPaneActionError('Could not rename the pane', error),
@@ -40,15 +39,14 @@ function RenamePaneForm({ initialTitle, onRename, onClose }: RenamePaneProps) {
 
   return (
     <>
-      <TextField
+      <FormTextField
+        control={control}
+        name="title"
         label="Pane name"
-        value={field.value}
-        error={fieldState.error?.message}
         autoFocus
         selectTextOnFocus
         returnKeyType="done"
         submitBehavior="submit"
-        onChangeText={field.onChange}
         onSubmitEditing={() => void submitForm()}
       />
       <ButtonRow>
