@@ -115,3 +115,7 @@ export function waitForPaneSnapshot(
     return panes.find((pane) => pane.id === paneId && predicate(pane));
   });
 }
+
+export function waitForScreenText(multiplexer: Multiplexer, paneId: string, text: string) {
+  return waitForPaneSnapshot(multiplexer, paneId, ({ screenText }) => screenText.includes(text));
+}

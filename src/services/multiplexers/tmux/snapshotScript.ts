@@ -35,10 +35,11 @@ list_panes() {
       END { if (row != "") print "error\\ttmux\\t" row }'
 }`;
 
-// A dead pane still reports its terminal, which the system may have given to another pane.
+// ps and tmux take about equally long, so they run side by side. A dead pane still reports its
+// terminal, which the system may have given to another pane.
 const READ_TREE_FUNCTION = `
 read_tree() {
-  { list_panes; echo processes; ps -A -ww -o tty= -o pid= -o stat= -o args= 2>/dev/null; } |
+  ps -A -ww -o tty= -o pid= -o stat= -o args= 2>/dev/null | { list_panes; echo processes; cat; } |
     awk -F '\\t' '
       function read_state(pid,  path, line, state) {
         path = ENVIRON["state_directory"] "/" pid ".json"
