@@ -9,4 +9,7 @@ async function startPreview(): Promise<void> {
   registerRootComponent(() => <App dependencies={dependencies} />);
 }
 
-startPreview().catch(reportError);
+startPreview().catch((error: unknown) => {
+  document.body.textContent = String(error);
+  reportError(error);
+});

@@ -1,18 +1,17 @@
-import type { AppVisibilityMonitor, Clipboard } from '../../src/types/dependencies';
+import type { Clipboard } from '../../src/types/dependencies';
+import type { FakeVisibilityMonitor } from '../fakes/fakeDevice';
 
 export const browserClipboard: Clipboard = {
   getText: () => navigator.clipboard.readText(),
   setText: (text) => navigator.clipboard.writeText(text),
 };
 
-export const browserVisibilityMonitor: AppVisibilityMonitor = {
-  getVisibility: () => (document.visibilityState === 'visible' ? 'active' : 'background'),
-  subscribe(listener) {
-    const handleChange = () => listener(browserVisibilityMonitor.getVisibility());
-    document.addEventListener('visibilitychange', handleChange);
-    return () => document.removeEventListener('visibilitychange', handleChange);
-  },
-};
+/** Treats a hidden tab as the app in the background. */
+export function followPageVisibility(monitor: FakeVisibilityMonitor): void {
+  const update = () => monitor.setVisibility(document.hidden ? 'background' : 'active');
+  document.addEventListener('visibilitychange', update);
+  update();
+}
 
 export async function openUrlInNewTab(url: string): Promise<void> {
   window.open(url, '_blank', 'noopener,noreferrer');

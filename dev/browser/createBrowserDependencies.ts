@@ -1,23 +1,49 @@
 import type { AppDependencies } from '../../src/AppDependencies';
+import { timerScheduler } from '../demo/DemoScheduler';
 import { createFakeDependencies } from '../fakes/createFakeDependencies';
 import { FakeStorage } from '../fakes/FakeStorage';
 import { IframeTerminalHost } from '../fakes/IframeTerminalHost';
-import { browserClipboard, browserVisibilityMonitor, openUrlInNewTab } from './browserDevice';
+import { loadScenario } from '../scenarios/loadScenario';
+import { isScenarioName, SCENARIOS } from '../scenarios/scenarios';
+import { browserClipboard, followPageVisibility, openUrlInNewTab } from './browserDevice';
 import { browserFilePicker } from './browserFilePicker';
+import { createBridgeTransport } from './createBridgeTransport';
 import { createLocalStorageBackend } from './createLocalStorageBackend';
+import type { PreviewControls } from './PreviewControls';
+import { PreviewTransport } from './PreviewTransport';
 
+/** Long enough for the connecting and sending states to show. */
+const DEMO_LATENCY_MS = 60;
+
+/** `query` may hold `scenario` and `bridgeUrl`. */
 export async function createBrowserDependencies(query: URLSearchParams): Promise<AppDependencies> {
   const scenarioName = query.get('scenario') ?? 'demo';
+  if (!isScenarioName(scenarioName)) {
+    throw new RangeError(
+      `scenario must be one of ${Object.keys(SCENARIOS).join(', ')}, received ${scenarioName}`,
+    );
+  }
+  const bridgeUrl = query.get('bridgeUrl') ?? process.env.EXPO_PUBLIC_BRIDGE_URL;
   const fakes = {
     ...createFakeDependencies(),
     keyValueStorage: new FakeStorage(createLocalStorageBackend(`${scenarioName}/items`)),
     secretStorage: new FakeStorage(createLocalStorageBackend(`${scenarioName}/secrets`)),
   };
+  const { getHost } = await loadScenario(SCENARIOS[scenarioName], fakes, timerScheduler);
+  fakes.sshHosts.forEach((sshHost) => (sshHost.latencyMs = DEMO_LATENCY_MS));
+  followPageVisibility(fakes.visibilityMonitor);
+  window.preview = { getHost, dependencies: fakes } satisfies PreviewControls;
+
   return {
     ...fakes,
+    createSshTransport: async () =>
+      new PreviewTransport((hostname) =>
+        fakes.sshHosts.has(hostname)
+          ? fakes.createSshTransport()
+          : createBridgeTransport(bridgeUrl),
+      ),
     clipboard: browserClipboard,
     filePicker: browserFilePicker,
-    visibilityMonitor: browserVisibilityMonitor,
     deviceControls: { ...fakes.deviceControls, openUrl: openUrlInNewTab },
     TerminalHost: IframeTerminalHost,
   };

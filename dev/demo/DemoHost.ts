@@ -1,6 +1,7 @@
 import type { MultiplexerKind } from '../../src/types/host';
 import { FakeSshHost } from '../fakes/FakeSshHost';
 import { ListenerSet } from '../fakes/ListenerSet';
+import { createHostKey } from './createHostKey';
 import { DemoMultiplexer } from './DemoMultiplexer';
 import type { DemoPane } from './DemoPane';
 import type { DemoScheduler } from './DemoScheduler';
@@ -11,7 +12,7 @@ export class DemoHost {
   readonly hostname: string;
   readonly username: string;
   readonly homeDirectory: string;
-  readonly sshHost = new FakeSshHost();
+  readonly sshHost: FakeSshHost;
   readonly installedMultiplexers: MultiplexerKind[];
   readonly multiplexers = { herdr: new DemoMultiplexer(this), tmux: new DemoMultiplexer(this) };
   /** Text files by absolute path. */
@@ -26,6 +27,7 @@ export class DemoHost {
     readonly scheduler: DemoScheduler,
   ) {
     this.hostname = spec.hostname;
+    this.sshHost = new FakeSshHost({ hostKey: createHostKey(spec.hostname) });
     this.username = spec.username;
     this.homeDirectory = `/home/${spec.username}`;
     this.installedMultiplexers = spec.multiplexers;

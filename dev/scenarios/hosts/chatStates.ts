@@ -1,0 +1,61 @@
+import type { DemoHost } from '../../demo/DemoHost';
+import type { ScenarioHost } from '../Scenario';
+import { createTmuxPanes } from './createTmuxPanes';
+import { runAfterConnect } from './runAfterConnect';
+import { DOCS_AGENT, TAX_TEST_AGENT } from './workstationAgents';
+
+const EXIT_DELAY_MS = 2000;
+
+/** Fails every command that names the transcript of the pane with `title`. */
+function makeTranscriptUnreadable(host: DemoHost, title: string): void {
+  const path = host.getPane(title).getTranscriptPath() ?? '';
+  const { execHandlers, channelHandlers } = host.sshHost;
+  for (const [name, handler] of execHandlers) {
+    execHandlers.set(name, (command) =>
+      command.args.includes(path) ? { exitCode: 1 } : handler(command),
+    );
+  }
+  for (const [name, handler] of channelHandlers) {
+    channelHandlers.set(name, (command, channel) => {
+      if (!command.args.includes(path)) return handler(command, channel);
+      channel.exit(1);
+      return {};
+    });
+  }
+}
+
+export const CHAT_STATES_HOST: ScenarioHost = {
+  name: 'Chat states',
+  hostname: 'chats.example.net',
+  username: 'dev',
+  multiplexers: ['herdr', 'tmux'],
+  lastConnectedMinutesAgo: 5,
+  panes: [
+    ...createTmuxPanes('chats', {
+      screen: { ...DOCS_AGENT, title: 'No transcript', hasNoFiles: true },
+      empty: { agent: 'claude-code', title: 'Empty chat' },
+      failed: { ...TAX_TEST_AGENT, title: 'Unreadable transcript', state: 'idle' },
+      exited: { ...TAX_TEST_AGENT, title: 'Exits', state: 'idle' },
+      bypass: { ...TAX_TEST_AGENT, title: 'Bypass mode', mode: 'Bypass' },
+      dialog: {
+        ...TAX_TEST_AGENT,
+        title: 'Unknown dialog',
+        state: {
+          type: 'unrecognized',
+          text: 'A new version of the project’s plugin is available. Install it now?',
+        },
+      },
+    }),
+    {
+      multiplexer: 'herdr',
+      location: ['tools', 'review'],
+      label: 'Other agent',
+      otherAgent: { name: 'opencode', status: 'blocked' },
+    },
+  ],
+  configure(host) {
+    const { agent } = host.getPane('Exits');
+    makeTranscriptUnreadable(host, 'Unreadable transcript');
+    runAfterConnect(host, EXIT_DELAY_MS, () => agent?.exit());
+  },
+};
