@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { HISTORY_LINE_COUNT } from '../../constants/limits';
@@ -54,7 +53,7 @@ export function ChatTimeline({
     onMessageDelivered,
   });
 
-  const contentRows = useMemo(() => createContentRows(content, now), [content, now]);
+  const contentRows = createContentRows(content, now);
   const isLoaded = content.kind !== 'loading' && content.kind !== 'failed';
   const workingAgentName = isLoaded && agentStatus === 'working' ? agentName : undefined;
   const rows = contentRows.concat(createTrailingRows(content, pendingMessages, workingAgentName));
