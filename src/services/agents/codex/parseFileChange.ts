@@ -1,5 +1,5 @@
 import type { PromptContent } from '../../../types/agent';
-import { isUnindented, removeWhitespace, splitParagraphs } from '../screen/screenLines';
+import { removeWhitespace, splitParagraphs } from '../screen/screenLines';
 import { joinProse } from './dialogParts';
 
 type FileChange = Pick<PromptContent, 'subject' | 'detail' | 'preview' | 'isDetailTruncated'> & {
@@ -7,6 +7,7 @@ type FileChange = Pick<PromptContent, 'subject' | 'detail' | 'preview' | 'isDeta
   startIndex?: number;
 };
 
+const CELL_START_PATTERN = /^[•◦›■✔✗─]/;
 const SUMMARY_PATTERN = /^• (Added|Edited|Deleted) (.+?) ?\(\+\d+ ?-\d+\)/;
 const DIFF_LINE_PATTERN = /^ +(\d+( |$)|└ )/;
 const DESTINATION_PREFIX = 'Destination:';
@@ -17,7 +18,7 @@ export function parseFileChange(linesAboveDialog: string[], fields: string[]): F
   const destinations = fields
     .filter((field) => field.startsWith(DESTINATION_PREFIX))
     .map((field) => field.slice(DESTINATION_PREFIX.length).trim());
-  const startIndex = linesAboveDialog.findLastIndex(isUnindented);
+  const startIndex = linesAboveDialog.findLastIndex((line) => CELL_START_PATTERN.test(line));
   const cellLines = splitParagraphs(linesAboveDialog, Math.max(startIndex, 0))
     .flatMap((paragraph) => paragraph.lines)
     .filter((line) => !line.endsWith('+ Show details'));

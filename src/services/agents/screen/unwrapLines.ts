@@ -27,14 +27,15 @@ function formatContinuation(line: string, nextLine: string, width: number): stri
 
 /**
  * Undoes the wrapping of `lines` at `width` cells and keeps the other line breaks. A line break
- * that falls where the text would have wrapped anyway cannot be told from a wrap.
+ * that falls where the text would have wrapped anyway cannot be told from a wrap, and counts as
+ * one if its row has at least `minRowWidth` cells.
  */
-export function unwrapLines(lines: string[], width: number): string {
+export function unwrapLines(lines: string[], width: number, minRowWidth = 0): string {
   return lines
     .map((line, index) => {
       const previousLine = lines[index - 1];
       if (previousLine === undefined) return line;
-      return isWrapped(previousLine, line, width)
+      return measureWidth(previousLine) >= minRowWidth && isWrapped(previousLine, line, width)
         ? formatContinuation(previousLine, line, width)
         : `\n${line}`;
     })
