@@ -3,7 +3,9 @@ import { DemoHost } from './DemoHost';
 import { DemoPane } from './DemoPane';
 import type { DemoScheduler } from './DemoScheduler';
 import type { DemoHostSpec } from './demoTypes';
+import { installHerdrHandlers } from './herdrHandlers';
 import { installTmuxHandlers } from './tmuxHandlers';
+import { installTranscriptHandlers } from './transcriptHandlers';
 
 function installShellHandlers(host: DemoHost): void {
   host.sshHost.execHandlers.set('detect-multiplexers', () => ({
@@ -19,5 +21,7 @@ export function createDemoHost(spec: DemoHostSpec, scheduler: DemoScheduler): De
   const host = new DemoHost(spec, scheduler);
   installShellHandlers(host);
   installTmuxHandlers(host);
+  installHerdrHandlers(host);
+  installTranscriptHandlers(host);
   return host;
 }
