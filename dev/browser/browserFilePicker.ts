@@ -1,8 +1,10 @@
-import { MAX_IMAGE_BYTES, MAX_KEY_FILE_BYTES } from '../../src/constants/limits';
+import {
+  MAX_IMAGE_BYTES,
+  MAX_IMAGE_EDGE_PIXELS,
+  MAX_KEY_FILE_BYTES,
+} from '../../src/constants/limits';
 import type { FilePicker, PickResult } from '../../src/types/dependencies';
 import type { ImageAttachment } from '../../src/types/reply';
-
-const MAX_IMAGE_EDGE_PX = 1568;
 
 function selectFile(acceptedTypes: string): Promise<File | undefined> {
   return new Promise((resolve) => {
@@ -28,7 +30,7 @@ async function pickFile<Value>(
 
 async function convertToPng(file: File): Promise<ImageAttachment> {
   const bitmap = await createImageBitmap(file);
-  const scale = Math.min(1, MAX_IMAGE_EDGE_PX / Math.max(bitmap.width, bitmap.height));
+  const scale = Math.min(1, MAX_IMAGE_EDGE_PIXELS / Math.max(bitmap.width, bitmap.height));
   const canvas = new OffscreenCanvas(
     Math.ceil(bitmap.width * scale),
     Math.ceil(bitmap.height * scale),

@@ -8,7 +8,7 @@ import { isScenarioName, SCENARIOS } from '../scenarios/scenarios';
 import { browserClipboard, followPageVisibility, openUrlInNewTab } from './browserDevice';
 import { browserFilePicker } from './browserFilePicker';
 import { createBridgeTransport } from './createBridgeTransport';
-import { createLocalStorageBackend } from './createLocalStorageBackend';
+import { createLocalStorageBackend, getStoragePrefixes } from './createLocalStorageBackend';
 import type { PreviewControls } from './PreviewControls';
 import { PreviewTransport } from './PreviewTransport';
 
@@ -24,10 +24,11 @@ export async function createBrowserDependencies(query: URLSearchParams): Promise
     );
   }
   const bridgeUrl = query.get('bridgeUrl') ?? process.env.EXPO_PUBLIC_BRIDGE_URL;
+  const prefixes = getStoragePrefixes(scenarioName);
   const fakes = {
     ...createFakeDependencies(),
-    keyValueStorage: new FakeStorage(createLocalStorageBackend(`${scenarioName}/items`)),
-    secretStorage: new FakeStorage(createLocalStorageBackend(`${scenarioName}/secrets`)),
+    keyValueStorage: new FakeStorage(createLocalStorageBackend(prefixes.items)),
+    secretStorage: new FakeStorage(createLocalStorageBackend(prefixes.secrets)),
   };
   const { getHost } = await loadScenario(SCENARIOS[scenarioName], fakes, timerScheduler);
   fakes.sshHosts.forEach((sshHost) => (sshHost.latencyMs = DEMO_LATENCY_MS));

@@ -1,8 +1,11 @@
 import type { StorageBackend } from '../fakes/FakeStorage';
 
-/** Keeps items in `localStorage`, apart from those of any other `namespace`. */
-export function createLocalStorageBackend(namespace: string): StorageBackend {
-  const prefix = `${namespace}/`;
+/** Each scenario has its own part of `localStorage`. */
+export function getStoragePrefixes(scenarioName: string) {
+  return { items: `${scenarioName}/items/`, secrets: `${scenarioName}/secrets/` };
+}
+
+export function createLocalStorageBackend(prefix: string): StorageBackend {
   return {
     get: (key) => localStorage.getItem(prefix + key) ?? undefined,
     set: (key, value) => localStorage.setItem(prefix + key, value),

@@ -1,0 +1,73 @@
+import { test as baseTest, expect } from '@playwright/test';
+
+import { startBridge } from '../../../dev/bridge/startBridge';
+import type { ScenarioName } from '../../../dev/scenarios/scenarios';
+import { type SshdFixture, startSshdFixture } from '../../../dev/sshd/startSshdFixture';
+import { type RealHostOptions, saveRealHost } from './saveRealHost';
+
+const LOOPBACK_HOSTNAMES = ['127.0.0.1', 'localhost', '[::1]'];
+
+interface Fixtures {
+  /** Fails the test on any page error and on any connection that would leave loopback. */
+  pageGuard: void;
+  sshd: SshdFixture;
+  /** The address of a bridge that accepts the preview's origin. */
+  bridgeUrl: string;
+  openScenario(name: ScenarioName): Promise<void>;
+  /** Opens the Hosts screen with `sshd` saved as `REAL_HOST_NAME`, reachable through the bridge. */
+  openRealHost(options?: RealHostOptions): Promise<void>;
+}
+
+function isRemoteUrl({ protocol, hostname }: URL): boolean {
+  return /^(http|ws)s?:$/.test(protocol) && !LOOPBACK_HOSTNAMES.includes(hostname);
+}
+
+// The hooks lint rule would take Playwright's usual parameter name, `use`, for React's hook.
+export const test = baseTest.extend<Fixtures>({
+  pageGuard: [
+    async ({ context }, provide) => {
+      const violations: string[] = [];
+      context.on('weberror', (event) => violations.push(`Page error: ${event.error().stack}`));
+      await context.route(isRemoteUrl, (route) => {
+        violations.push(`Request to ${route.request().url()}`);
+        return route.abort();
+      });
+      await context.routeWebSocket(isRemoteUrl, (route) => {
+        violations.push(`WebSocket to ${route.url()}`);
+        return route.close();
+      });
+      await provide();
+      expect(violations).toEqual([]);
+    },
+    { auto: true },
+  ],
+
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
+  sshd: async ({}, provide) => {
+    const sshd = await startSshdFixture();
+    await provide(sshd);
+    await sshd.stop();
+  },
+
+  bridgeUrl: async ({ baseURL = '' }, provide) => {
+    const bridge = await startBridge({
+      allowedOrigins: [new URL(baseURL).origin],
+      allowedHosts: [],
+    });
+    await provide(bridge.url);
+    await bridge.stop();
+  },
+
+  openScenario: ({ page }, provide) =>
+    provide(async (name) => {
+      await page.goto(`/?scenario=${name}`);
+    }),
+
+  openRealHost: ({ page, sshd, bridgeUrl }, provide) =>
+    provide(async (options) => {
+      await saveRealHost(page, sshd, options);
+      await page.goto(`/?${new URLSearchParams({ scenario: 'empty', bridgeUrl })}`);
+    }),
+});
+
+export { expect };
