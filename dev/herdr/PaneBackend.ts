@@ -2,6 +2,7 @@ import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { createTaskQueue } from '../../src/services/common/createTaskQueue';
+import { quoteShellArgument } from '../../src/services/ssh/quoteShellArgument';
 import { runProgram } from '../sshd/programs';
 
 const BLOCKED_PATTERN = 'esc to cancel|enter to (confirm|select|submit)|[❯›] 1[.] ';
@@ -9,6 +10,7 @@ const WORKING_PATTERN = 'esc to interrupt';
 const PANE_FORMAT = [
   '#{session_name}',
   '#{pane_pid}',
+  '#{pane_current_command}',
   `#{?#{C/ri:${BLOCKED_PATTERN}},blocked,#{?#{C/ri:${WORKING_PATTERN}},working,idle}}`,
   '#{?#{==:#{pane_title},#{host}},,#{pane_title}}',
   '#{pane_current_path}',
@@ -16,6 +18,7 @@ const PANE_FORMAT = [
 
 export interface PaneState {
   processId: number;
+  command: string;
   screenStatus: 'idle' | 'working' | 'blocked';
   terminalTitle?: string;
   directory: string;
@@ -48,11 +51,12 @@ export class PaneBackend {
     pane: { paneId: string; directory: string; width: number; height: number },
     command = 'exec "$SHELL" -l',
   ): Promise<void> {
+    // tmux would expand formats in a directory passed with -c.
+    const script = `cd ${quoteShellArgument(pane.directory)} || exit; ${command}`;
     await this.runTmux(
       ...['new-session', '-d', '-s', pane.paneId.replace(':', '_')],
       ...['-x', String(pane.width), '-y', String(pane.height)],
-      ...['-c', pane.directory.replaceAll('#', '##')],
-      ...['env', '-u', 'TMUX', '-u', 'TMUX_PANE', 'sh', '-c', command],
+      ...['env', '-u', 'TMUX', '-u', 'TMUX_PANE', 'sh', '-c', script],
     );
   }
 
@@ -66,9 +70,11 @@ export class PaneBackend {
     const rows = output.split('\n').filter(Boolean);
     return new Map(
       rows.map((row) => {
-        const [name = '', processId, screenStatus, title, directory = ''] = row.split('\t');
+        const [name = '', processId, command = '', screenStatus, title, directory = ''] =
+          row.split('\t');
         const state: PaneState = {
           processId: Number(processId),
+          command,
           screenStatus: screenStatus as PaneState['screenStatus'],
           terminalTitle: title || undefined,
           directory,

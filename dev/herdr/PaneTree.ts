@@ -14,23 +14,19 @@ export interface HerdrEvent {
 
 export interface TreePane extends ModelPane {
   processId?: number;
-  /** Replaces the status that the screen implies, as a hook or another detection rule would. */
+  /** Replaces the agent that the foreground command implies, as a hook would. */
+  forcedAgent?: string;
+  /** Replaces the status that the screen implies. */
   forcedStatus?: HerdrStatus;
 }
 
-export interface PaneOptions extends Partial<
-  Pick<
-    TreePane,
-    'workspaceLabel' | 'tabLabel' | 'directory' | 'width' | 'height' | 'label' | 'agent'
-  > &
-    Pick<TreePane, 'agentSessionId' | 'forcedStatus'>
-> {
-  /** The pane joins this workspace and this tab. Each is created if its id is not given. */
-  workspaceId?: string;
-  tabId?: string;
+/** The pane joins the workspace with its id or label, and the tab with its id, or new ones. */
+export interface PaneOptions extends Partial<Omit<TreePane, 'agent' | 'status'>> {
   /** A shell command line. Defaults to the login shell. */
   command?: string;
 }
+
+const DETECTED_AGENTS = ['claude', 'codex'];
 
 function createTerminalId(): string {
   return `term_${randomBytes(7).toString('hex')}`;
@@ -59,9 +55,13 @@ export class PaneTree {
 
   createPane({ command, ...options }: PaneOptions): Promise<TreePane> {
     return this.enqueue(async () => {
-      const workspaceId = options.workspaceId ?? this.createId('w');
+      const workspace = this.panes.find(
+        (pane) =>
+          pane.workspaceId === options.workspaceId ||
+          pane.workspaceLabel === options.workspaceLabel,
+      );
+      const workspaceId = workspace?.workspaceId ?? this.createId('w');
       const tabId = options.tabId ?? this.createId(`${workspaceId}:t`);
-      const workspace = this.panes.find((pane) => pane.workspaceId === workspaceId);
       const tab = this.panes.find((pane) => pane.tabId === tabId);
       const pane: TreePane = {
         ...options,
@@ -89,13 +89,6 @@ export class PaneTree {
     await this.synchronize();
   }
 
-  /** Reports that an agent started in the pane, or with `undefined` that it exited. */
-  setAgent(paneId: string, agent: string | undefined): void {
-    const pane = this.getPane(paneId);
-    pane.agent = agent;
-    this.emit('pane.agent_detected', pane, { agent });
-  }
-
   renewTerminalIds(): void {
     for (const pane of this.panes) pane.terminalId = createTerminalId();
   }
@@ -114,9 +107,17 @@ export class PaneTree {
         pane.processId = state.processId;
         pane.terminalTitle = state.terminalTitle;
         pane.directory = state.directory || pane.directory;
+        const detectedAgent = DETECTED_AGENTS.find((name) => name === state.command);
+        this.setAgent(pane, pane.forcedAgent ?? detectedAgent);
         this.setStatus(pane, pane.agent ? (pane.forcedStatus ?? state.screenStatus) : 'unknown');
       }
     });
+  }
+
+  private setAgent(pane: TreePane, agent: string | undefined): void {
+    if (pane.agent === agent) return;
+    pane.agent = agent;
+    this.emit('pane.agent_detected', pane, { agent });
   }
 
   private setStatus(pane: TreePane, status: HerdrStatus): void {

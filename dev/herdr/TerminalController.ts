@@ -1,28 +1,13 @@
 import type { Socket } from 'node:net';
 
-import { z } from 'zod';
-
 import type { TaskQueue } from '../../src/services/common/createTaskQueue';
 import { formatJsonLine } from './herdrResponses';
 import type { PaneBackend } from './PaneBackend';
 import type { TreePane } from './PaneTree';
+import { parseTerminalInput } from './parseTerminalInput';
 
 const FRAME_INTERVAL_MS = 30;
 const PASTE_PATTERN = /^\x1b\[200~([^\x1b]+)\x1b\[201~$/;
-
-const countSchema = z.int().min(1).max(65_535);
-const inputMessageSchema = z.discriminatedUnion('type', [
-  z.strictObject({ type: z.literal('terminal.input'), bytes: z.base64() }),
-  z.strictObject({ type: z.literal('terminal.resize'), cols: countSchema, rows: countSchema }),
-  z.strictObject({
-    type: z.literal('terminal.scroll'),
-    direction: z.enum(['up', 'down']),
-    lines: countSchema,
-    column: z.int().min(0).optional(),
-    row: z.int().min(0).optional(),
-  }),
-  z.strictObject({ type: z.literal('terminal.release') }),
-]);
 
 export function closeTerminalStream(socket: Socket, reason: string): void {
   socket.end(formatJsonLine({ type: 'terminal.closed', reason }));
@@ -50,7 +35,7 @@ export class TerminalController {
   }
 
   handleLine(line: string): void {
-    const message = inputMessageSchema.parse(JSON.parse(line));
+    const message = parseTerminalInput(line);
     switch (message.type) {
       case 'terminal.input':
         return this.run(() => this.sendInput(Buffer.from(message.bytes, 'base64')));

@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 
+import { runProgram } from '../sshd/programs';
 import {
   formatPane,
   formatSuccess,
@@ -33,6 +34,15 @@ function getDirectory({ options }: CommandLine): string | undefined {
   return directory?.startsWith('/') && existsSync(directory) ? directory : undefined;
 }
 
+async function listForegroundProcesses(shellId: number | undefined) {
+  const output = await runProgram('ps', ['-A', '-o', 'pid=,pgid=,tpgid=,comm=']);
+  const rows = output.split('\n').map((line) => line.trim().split(/ +/));
+  const foregroundGroupId = rows.find(([pid]) => Number(pid) === shellId)?.[2];
+  return rows
+    .filter(([, groupId]) => groupId === foregroundGroupId)
+    .map(([pid, , , name]) => ({ pid: Number(pid), name }));
+}
+
 const readPane: CommandHandler = async (tree, { target, options }) => {
   const { paneId } = tree.getPane(target);
   if (options['--source'] === 'detection') return tree.backend.capturePane(paneId);
@@ -62,11 +72,11 @@ export const PANE_COMMAND_HANDLERS: Partial<Record<CommandName, CommandHandler>>
 
   async 'pane process-info'(tree, { options }) {
     await tree.synchronize();
-    const { paneId, processId, agent } = tree.getPane(options['--pane']);
+    const { paneId, processId } = tree.getPane(options['--pane']);
     const processInfo = {
       pane_id: paneId,
       shell_pid: processId,
-      foreground_processes: [{ pid: processId, name: agent ?? 'sh' }],
+      foreground_processes: await listForegroundProcesses(processId),
     };
     return formatSuccess({ type: 'pane_process_info', process_info: processInfo });
   },
