@@ -8,28 +8,18 @@ import {
   type FakeHerdrOptions,
 } from '../../../dev/herdr/installFakeHerdr';
 import type { PaneOptions } from '../../../dev/herdr/PaneTree';
-import { connectToFixture } from '../../../dev/sshd/connectToFixture';
-import { startFaultProxy } from '../../../dev/sshd/startFaultProxy';
-import {
-  startSshdFixture,
-  type SshdFixture,
-  type SshdFixtureOptions,
-} from '../../../dev/sshd/startSshdFixture';
+import { startHerdrAgent, type HerdrAgentOptions } from '../../../dev/herdr/startHerdrAgent';
+import type { SshdFixtureOptions } from '../../../dev/sshd/SshdFixtureOptions';
 import { createNonce } from '../../../src/services/common/createNonce';
-import { createHerdrMultiplexer } from '../../../src/services/multiplexers/herdr/createHerdrMultiplexer';
 import { parsePaneId } from '../../../src/services/multiplexers/herdr/herdrIds';
 import type { Multiplexer } from '../../../src/services/multiplexers/Multiplexer';
+import type { HostSession } from '../../../src/services/session/HostSession';
 import { connectFixtureSession } from '../../support/createFixtureSession';
 import { waitUntil } from '../../support/waitUntil';
+import { TestHost } from '../multiplexers/TestHost';
 
 /** The last line of a recorder's screen. */
 export const RECORDER_PROMPT = 'recording';
-
-interface ConnectOptions {
-  port?: number;
-  deviceId?: string;
-  binaryPaths?: string[];
-}
 
 const startedHosts: HerdrTestHost[] = [];
 
@@ -37,47 +27,37 @@ afterEach(async () => {
   await Promise.all(startedHosts.splice(0).map((host) => host.stop()));
 });
 
-/** An sshd fixture with the fake herdr. It stops, with its connections, after the test. */
+/** A `TestHost` with the fake herdr. It stops, with its connections, after the test. */
 export class HerdrTestHost {
-  readonly deviceId = createNonce();
   readonly server: FakeHerdrServer;
-  private readonly disposers: (() => unknown)[] = [];
+  private readonly sessions: HostSession[] = [];
 
   private constructor(
-    readonly fixture: SshdFixture,
+    readonly ssh: TestHost,
     readonly herdr: FakeHerdr,
   ) {
     this.server = herdr.defaultSession;
   }
 
   static async start(options: FakeHerdrOptions & SshdFixtureOptions = {}): Promise<HerdrTestHost> {
-    const fixture = await startSshdFixture(options);
-    const host = new HerdrTestHost(fixture, await installFakeHerdr(fixture, options));
+    const ssh = await TestHost.start(options);
+    const host = new HerdrTestHost(ssh, await installFakeHerdr(ssh.fixture, options));
     startedHosts.push(host);
     return host;
   }
 
-  async connect(options: ConnectOptions = {}): Promise<Multiplexer> {
-    const { port, deviceId = this.deviceId, binaryPaths = [this.herdr.binaryPath] } = options;
-    const transport = await connectToFixture(this.fixture, { port });
-    this.addDisposer(() => transport.close());
-    return createHerdrMultiplexer({ transport, binaryPaths, deviceId });
+  connect(deviceId?: string): Promise<Multiplexer> {
+    return this.ssh.connect('herdr', deviceId);
   }
 
-  async connectSession(options?: Parameters<typeof connectFixtureSession>[1]) {
-    const session = await connectFixtureSession(this.fixture, options);
-    this.addDisposer(() => session.connection.close());
+  async connectSession(): Promise<HostSession> {
+    const session = await connectFixtureSession(this.ssh.fixture, { port: this.ssh.proxy.port });
+    this.sessions.push(session);
     return session;
   }
 
-  async startProxy() {
-    const proxy = await startFaultProxy({ targetPort: this.fixture.port });
-    this.addDisposer(() => proxy.stop());
-    return proxy;
-  }
-
-  addDisposer(dispose: () => unknown): void {
-    this.disposers.push(dispose);
+  startAgent(options: HerdrAgentOptions) {
+    return startHerdrAgent(this.ssh.fixture, this.server, options);
   }
 
   getPane(paneId: string) {
@@ -90,7 +70,11 @@ export class HerdrTestHost {
 
   /** Creates a Claude Code pane whose screen shows whatever `showText` receives. */
   createAgentPane(options: PaneOptions = {}): Promise<string> {
-    return this.server.createPane({ agent: 'claude', command: 'exec cat >/dev/null', ...options });
+    return this.server.createPane({
+      forcedAgent: 'claude',
+      command: 'exec cat >/dev/null',
+      ...options,
+    });
   }
 
   async showText(paneId: string, text: string): Promise<void> {
@@ -100,7 +84,7 @@ export class HerdrTestHost {
 
   /** Creates a pane that prints `setupSequence`, a printf format, and records its raw input. */
   async createRecorder(setupSequence = '') {
-    const filePath = path.join(this.fixture.homeDirectory, `input-${createNonce()}`);
+    const filePath = path.join(this.ssh.fixture.homeDirectory, `input-${createNonce()}`);
     const paneId = await this.server.createPane({
       command: `stty raw -echo; exec 3>${filePath}; printf '${setupSequence}${RECORDER_PROMPT}'; exec cat >&3`,
     });
@@ -112,13 +96,8 @@ export class HerdrTestHost {
     return { paneId, readInput, waitForInput };
   }
 
-  async waitForNoClientProcess(timeoutMs?: number): Promise<void> {
-    const isIdle = async () => (await this.fixture.listConnectionProcesses()).length === 0;
-    await waitUntil(isIdle, { timeoutMs });
-  }
-
-  private async stop(): Promise<void> {
-    for (const dispose of this.disposers.reverse()) await dispose();
-    await this.fixture.stop();
+  async stop(): Promise<void> {
+    for (const session of this.sessions) session.connection.close();
+    await this.ssh.stop();
   }
 }

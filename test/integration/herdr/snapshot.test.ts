@@ -78,11 +78,10 @@ describe('problems', () => {
   });
 
   test('uses the installed binary that speaks the protocol of the server', async () => {
-    const host = await HerdrTestHost.start();
+    const host = await HerdrTestHost.start({ version: '0.8.2', protocol: 20 });
+    await host.herdr.installBinary({ installDirectory: '.cargo/bin' });
     const paneId = await host.server.createPane();
-    const oldBinary = { version: '0.8.2', protocol: 20, installDirectory: 'old tools' };
-    const binaryPaths = [await host.herdr.installBinary(oldBinary), host.herdr.binaryPath];
-    const multiplexer = await host.connect({ binaryPaths });
+    const multiplexer = await host.connect();
 
     const { problems } = await multiplexer.readSnapshot();
     await multiplexer.renamePane(paneId, 'api');
@@ -97,7 +96,7 @@ describe('agents', () => {
     const host = await HerdrTestHost.start({ loginShell: 'fish' });
     const label = '"},{"pane_id":"w9:p9","state_change_seq":1} \\ 日本 ,{';
     const agentId = await host.createAgentPane({ label, workspaceLabel: label });
-    const shellId = await host.createAgentPane({ agent: undefined });
+    const shellId = await host.createAgentPane({ forcedAgent: undefined });
     await host.showText(agentId, 'agent ✳ text');
     await host.showText(shellId, 'shell text');
 
@@ -115,7 +114,7 @@ describe('agents', () => {
   test('lists blocked panes in the order in which they became blocked', async () => {
     const host = await HerdrTestHost.start();
     const idleId = await host.createAgentPane();
-    const laterId = await host.createAgentPane({ agent: 'gemini' });
+    const laterId = await host.createAgentPane({ forcedAgent: 'gemini' });
     const earlierId = await host.createAgentPane();
     for (const paneId of [earlierId, laterId]) {
       await host.showText(paneId, 'Esc to cancel');

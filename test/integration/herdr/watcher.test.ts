@@ -1,37 +1,19 @@
 import { readdir } from 'node:fs/promises';
 
-import type {
-  Multiplexer,
-  MultiplexerSnapshot,
-} from '../../../src/services/multiplexers/Multiplexer';
+import type { Multiplexer } from '../../../src/services/multiplexers/Multiplexer';
 import { waitUntil } from '../../support/waitUntil';
 import { HerdrTestHost } from './HerdrTestHost';
 
-const SILENT_LINK_TIMEOUT_MS = 60_000;
-
-/** Only `setInterval` is faked, so the 3 s poll never runs and a change needs an event to arrive. */
-function disablePoll(): void {
-  const setIntervalSpy = jest.spyOn(globalThis, 'setInterval');
-  setIntervalSpy.mockImplementation(() => setTimeout(() => undefined));
-}
-
 afterEach(() => jest.restoreAllMocks());
 
+/** The watcher's 3 s poll never runs, so a change arrives only through an event or `refresh`. */
 async function startWatcher(host: HerdrTestHost, multiplexer?: Multiplexer) {
-  const snapshots: MultiplexerSnapshot[] = [];
-  const onEnd = jest.fn();
   const connectedMultiplexer = multiplexer ?? (await host.connect());
-  disablePoll();
-  const watcher = await connectedMultiplexer.watchSnapshots({
-    onSnapshot: (snapshot) => snapshots.push(snapshot),
-    onEnd,
-  });
-  host.addDisposer(() => watcher.close());
-  await waitUntil(() => snapshots.length > 0);
-  const findPane = (paneId: string) => snapshots.at(-1)?.panes.find(({ id }) => id === paneId);
+  jest.spyOn(globalThis, 'setInterval').mockImplementation(() => setTimeout(() => undefined));
+  const watch = await host.ssh.watch(connectedMultiplexer);
   const waitForBlocked = (paneId: string) =>
-    waitUntil(() => findPane(paneId)?.reportedStatus === 'blocked');
-  return { watcher, snapshots, onEnd, findPane, waitForBlocked };
+    waitUntil(() => watch.getPane(paneId)?.reportedStatus === 'blocked');
+  return { ...watch, waitForBlocked };
 }
 
 /** Waits until exactly one subscription is open and it watches `paneCount` panes. */
@@ -46,19 +28,19 @@ describe('events', () => {
   test('delivers a blocked agent with its screen without a poll', async () => {
     const host = await HerdrTestHost.start();
     const paneId = await host.createAgentPane();
-    const { findPane, waitForBlocked } = await startWatcher(host);
+    const { getPane, waitForBlocked } = await startWatcher(host);
     await waitForSubscription(host, 1);
 
     await host.showText(paneId, 'Esc to cancel');
     await waitForBlocked(paneId);
 
-    expect(findPane(paneId)?.screenText).toContain('Esc to cancel');
+    expect(getPane(paneId)?.screenText).toContain('Esc to cancel');
   });
 
   test('watches every session on the one channel', async () => {
     const host = await HerdrTestHost.start();
     const workSession = await host.herdr.startSession('work');
-    const paneId = await workSession.createPane({ agent: 'codex' });
+    const paneId = await workSession.createPane({ forcedAgent: 'codex' });
     const { waitForBlocked } = await startWatcher(host);
     await waitUntil(() => workSession.subscriptions.size + host.server.subscriptions.size === 2);
 
@@ -69,11 +51,11 @@ describe('events', () => {
 
   test('subscribes to an agent that starts later, and closes the old subscription', async () => {
     const host = await HerdrTestHost.start();
-    const paneId = await host.createAgentPane({ agent: undefined });
+    const paneId = await host.createAgentPane({ forcedAgent: undefined });
     const { waitForBlocked } = await startWatcher(host);
     await waitForSubscription(host, 0);
 
-    host.server.tree.setAgent(host.getPane(paneId).paneId, 'claude');
+    host.getPane(paneId).forcedAgent = 'claude';
     await waitForSubscription(host, 1);
     await host.showText(paneId, 'Esc to cancel');
 
@@ -95,9 +77,8 @@ describe('events', () => {
     const host = await HerdrTestHost.start();
     const paneId = await host.createAgentPane();
     for (let index = 1; index < 30; index += 1) await host.createAgentPane();
-    const proxy = await host.startProxy();
-    const multiplexer = await host.connect({ port: proxy.port });
-    const { watcher, snapshots, waitForBlocked } = await startWatcher(host, multiplexer);
+    const { proxy } = host.ssh;
+    const { watcher, snapshots, waitForBlocked } = await startWatcher(host);
     await waitForSubscription(host, 30);
     await watcher.refresh();
     const panesBefore = snapshots.at(-1)?.panes ?? [];
@@ -118,12 +99,12 @@ describe('poll', () => {
   test('delivers changes on a release that has no event bridge', async () => {
     const host = await HerdrTestHost.start({ version: '0.8.2' });
     const paneId = await host.createAgentPane();
-    const { watcher, findPane } = await startWatcher(host);
+    const { watcher, getPane } = await startWatcher(host);
 
     await host.showText(paneId, 'Esc to cancel');
     await watcher.refresh();
 
-    expect(findPane(paneId)?.reportedStatus).toBe('blocked');
+    expect(getPane(paneId)?.reportedStatus).toBe('blocked');
     expect(host.server.subscriptions.size).toBe(0);
   });
 
@@ -145,44 +126,44 @@ describe('poll', () => {
 });
 
 describe('cleanup', () => {
-  async function startWatcherBehindProxy() {
+  async function startSubscribedWatcher() {
     const host = await HerdrTestHost.start();
     await host.createAgentPane();
-    const proxy = await host.startProxy();
-    const { watcher } = await startWatcher(host, await host.connect({ port: proxy.port }));
+    const { proxy } = host.ssh;
+    const { watcher } = await startWatcher(host);
     await waitForSubscription(host, 1);
     return { host, proxy, watcher };
   }
 
   test('leaves no process and no temporary file after close', async () => {
-    const { host, watcher } = await startWatcherBehindProxy();
-    const processes = await host.fixture.listConnectionProcesses();
+    const { host, watcher } = await startSubscribedWatcher();
+    const processes = await host.ssh.fixture.listConnectionProcesses();
     const commandLines = processes.map(({ commandLine }) => commandLine).join('\n');
     const [, nonce] = /herdr ([0-9a-f]{16}) beckon-herdr-client/.exec(commandLines) ?? [];
 
     watcher.close();
 
-    await host.waitForNoClientProcess();
+    await host.ssh.waitForNoConnectionProcesses();
     expect(nonce).toBeDefined();
     expect((await readdir('/tmp')).filter((name) => name.includes(`${nonce}`))).toEqual([]);
   });
 
   test('ends by itself after a silently lost link', async () => {
-    const { host, proxy } = await startWatcherBehindProxy();
+    const { host, proxy } = await startSubscribedWatcher();
 
     proxy.dropClientSides();
 
-    await host.waitForNoClientProcess(SILENT_LINK_TIMEOUT_MS);
+    await host.ssh.waitForNoConnectionProcesses();
   });
 
   test('is ended by removeStaleClients on the next connection', async () => {
-    const { host, proxy } = await startWatcherBehindProxy();
+    const { host, proxy } = await startSubscribedWatcher();
     proxy.dropClientSides();
 
     await (await host.connect()).removeStaleClients();
 
     expect(host.server.subscriptions.size).toBe(0);
-    await host.waitForNoClientProcess();
+    await host.ssh.waitForNoConnectionProcesses();
   });
 
   test('is spared by removeStaleClients on its own connection and on another device', async () => {
@@ -191,7 +172,7 @@ describe('cleanup', () => {
     const { watcher, onEnd } = await startWatcher(host, multiplexer);
 
     await multiplexer.removeStaleClients();
-    await (await host.connect({ deviceId: 'tablet' })).removeStaleClients();
+    await (await host.connect('tablet')).removeStaleClients();
     await watcher.refresh();
 
     expect(onEnd).not.toHaveBeenCalled();

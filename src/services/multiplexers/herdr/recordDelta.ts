@@ -10,7 +10,7 @@ print_delta() {
     function end_run() { if (count) print "copy", start, count; count = 0 }
     $0 == "" { next }
     !is_current && $0 == "current" { is_current = 1; next }
-    !is_current { indexes[$0] = total + 0; lines[total++] = $0; next }
+    !is_current { if (!($0 in indexes)) indexes[$0] = total + 0; lines[total++] = $0; next }
     count && lines[start + count] == $0 { count++; next }
     { end_run() }
     $0 in indexes { start = indexes[$0]; count = 1; next }
