@@ -7,13 +7,18 @@ import { loadScenario } from '../scenarios/loadScenario';
 import { isScenarioName, SCENARIOS } from '../scenarios/scenarios';
 import { browserClipboard, followPageVisibility, openUrlInNewTab } from './browserDevice';
 import { browserFilePicker } from './browserFilePicker';
-import { createBridgeTransport } from './createBridgeTransport';
 import { createLocalStorageBackend, getStoragePrefixes } from './createLocalStorageBackend';
 import type { PreviewControls } from './PreviewControls';
 import { PreviewTransport } from './PreviewTransport';
 
 /** Long enough for the connecting and sending states to show. */
 const DEMO_LATENCY_MS = 60;
+
+// Metro's development server can split the bundle only at a module inside this project root.
+async function loadBridgeTransport(bridgeUrl: string | undefined) {
+  const { createBridgeTransport } = await import('./createBridgeTransport');
+  return createBridgeTransport(bridgeUrl);
+}
 
 /** `query` may hold `scenario` and `bridgeUrl`. */
 export async function createBrowserDependencies(query: URLSearchParams): Promise<AppDependencies> {
@@ -39,9 +44,7 @@ export async function createBrowserDependencies(query: URLSearchParams): Promise
     ...fakes,
     createSshTransport: async () =>
       new PreviewTransport((hostname) =>
-        fakes.sshHosts.has(hostname)
-          ? fakes.createSshTransport()
-          : createBridgeTransport(bridgeUrl),
+        fakes.sshHosts.has(hostname) ? fakes.createSshTransport() : loadBridgeTransport(bridgeUrl),
       ),
     clipboard: browserClipboard,
     filePicker: browserFilePicker,

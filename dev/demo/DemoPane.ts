@@ -1,5 +1,6 @@
 import type { TerminalSize } from '../../src/services/ssh/SshTransport';
 import type { KeyName } from '../../src/types/paneWrite';
+import type { AgentEvent } from '../agents/agentTypes';
 import { createSessionFile } from '../agents/claudeCode/createSessionFile';
 import { encodeKey, PASTE_END, PASTE_START } from '../agents/InputDecoder';
 import type { SimulatedAgent } from '../agents/SimulatedAgent';
@@ -27,6 +28,7 @@ export class DemoPane {
   scrollOffset = 0;
   /** All input so far. */
   receivedText = '';
+  readonly agentEvents: AgentEvent[] = [];
   readonly changeListeners = new ListenerSet();
   readonly closeListeners = new ListenerSet();
   private readonly shell: DemoShell;
@@ -128,8 +130,9 @@ export class DemoPane {
     this.agent = agent;
     this.hasSessionFile = !spec.hasNoFiles;
     agent.changeListeners.add(() => this.changeListeners.emit());
-    agent.eventListeners.add(({ type }) => {
-      if (type !== 'exited') return;
+    agent.eventListeners.add((event) => {
+      this.agentEvents.push(event);
+      if (event.type !== 'exited') return;
       this.agent = undefined;
       this.changeListeners.emit();
     });

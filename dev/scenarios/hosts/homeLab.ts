@@ -55,7 +55,7 @@ const SENSOR_PANES = createTmuxPanes('sensors', {
       newText: 'poll_seconds = 120',
     },
   },
-  firmware: { agent: 'codex', state: { type: 'trust' } },
+  firmware: { agent: 'codex', title: 'Firmware update', state: { type: 'trust' } },
 });
 
 export const HOME_LAB: ScenarioHost = {

@@ -27,7 +27,9 @@ export const test = baseTest.extend<Fixtures>({
   pageGuard: [
     async ({ context }, provide) => {
       const violations: string[] = [];
-      context.on('weberror', (event) => violations.push(`Page error: ${event.error().stack}`));
+      context.on('weberror', (event) =>
+        violations.push(`Page error: ${event.error().stack || event.error()}`),
+      );
       await context.route(isRemoteUrl, (route) => {
         violations.push(`Request to ${route.request().url()}`);
         return route.abort();
@@ -36,6 +38,8 @@ export const test = baseTest.extend<Fixtures>({
         violations.push(`WebSocket to ${route.url()}`);
         return route.close();
       });
+      // If PREVIEW_URL is a development server, these would reload the page when a file changes.
+      await context.routeWebSocket(/\/(hot|message)$/, () => {});
       await provide();
       expect(violations).toEqual([]);
     },
@@ -49,9 +53,9 @@ export const test = baseTest.extend<Fixtures>({
     await sshd.stop();
   },
 
-  bridgeUrl: async ({ baseURL = '' }, provide) => {
+  bridgeUrl: async ({ baseURL }, provide) => {
     const bridge = await startBridge({
-      allowedOrigins: [new URL(baseURL).origin],
+      allowedOrigins: [new URL('/', baseURL).origin],
       allowedHosts: [],
     });
     await provide(bridge.url);

@@ -38,17 +38,15 @@ export async function saveRealHost(
   const { key } = await keyStore.getState().addKey('Test key', generateKeyPair('test'));
   await sshd.authorizeKey(key.publicKey);
   const { hostname, username } = sshd;
-  const host = await hostStore
-    .getState()
-    .saveHost({
-      name: REAL_HOST_NAME,
-      hostname,
-      port,
-      username,
-      startDir,
-      authMethod: 'key',
-      keyId: key.id,
-    });
+  const host = await hostStore.getState().saveHost({
+    name: REAL_HOST_NAME,
+    hostname,
+    port,
+    username,
+    startDir,
+    authMethod: 'key',
+    keyId: key.id,
+  });
   if (isTrusted) {
     await hostStore.getState().setKnownHostKey({
       hostId: host.id,
