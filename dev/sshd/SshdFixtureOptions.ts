@@ -10,6 +10,8 @@ export interface SshdFixtureOptions {
   /** Replaces the directories that follow `binDirectory` in the PATH of commands. */
   pathDirectories?: string[];
   banner?: string;
+  /** Defaults to true. */
+  hasSftp?: boolean;
   /** Defaults to Ed25519. */
   hostKeyType?: HostKeyType;
   /** Lines for sshd_config, which take precedence over the fixture's own. */

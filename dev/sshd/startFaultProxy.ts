@@ -29,7 +29,7 @@ export interface FaultProxy {
 /** One direction of a connection: a queue of writes, each released at its own time. */
 class DelayQueue {
   private readonly entries: { dueTime: number; deliver(): void }[] = [];
-  private timer: NodeJS.Timeout | undefined;
+  private timer: ReturnType<typeof setTimeout> | undefined;
   private linkIdleTime = 0;
 
   constructor(

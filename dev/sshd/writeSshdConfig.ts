@@ -35,7 +35,6 @@ export async function writeSshdConfig(settings: SshdSettings, options: SshdFixtu
     `HostKey ${hostKeyPath}`,
     `AuthorizedKeysFile ${authorizedKeysPath}`,
     `SetEnv ${variables.join(' ')}`,
-    `Subsystem sftp ${findProgram('sftp-server')}`,
     'LogLevel VERBOSE',
     // Adds a line for every authentication request; VERBOSE alone omits the `none` method.
     'LogVerbose auth2.c:input_userauth_request():*',
@@ -49,6 +48,7 @@ export async function writeSshdConfig(settings: SshdSettings, options: SshdFixtu
     'StrictModes no',
   ];
 
+  if (options.hasSftp ?? true) lines.push(`Subsystem sftp ${findProgram('sftp-server')}`);
   if (options.banner !== undefined) {
     await writeFile(`${configPath}.banner`, options.banner);
     lines.push(`Banner ${configPath}.banner`);

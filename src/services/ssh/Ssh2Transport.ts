@@ -22,6 +22,11 @@ import type {
 import type { OpenSocket } from './TcpSocket';
 import { uploadFile } from './uploadFile';
 
+/** Output in flight delays the effect of Ctrl-C. A phone decrypts this much in about 0.1 s. */
+const PTY_WINDOW_BYTES = 128 * 1024;
+/** Large enough that a snapshot needs no round trip to renew the window. */
+const WINDOW_BYTES = 512 * 1024;
+
 /** `SshTransport` on the ssh2 client, over any kind of socket. */
 export class Ssh2Transport implements SshTransport {
   private readonly calls = new CallRegistry();
@@ -68,7 +73,7 @@ export class Ssh2Transport implements SshTransport {
     const { timeoutMs = CALL_TIMEOUT_MS, isReply } = options;
     return this.calls.run({ name: command.name, timeoutMs }, async (call) => {
       const commandLine = createCommandLine(command, false);
-      const channel = await this.openSession(isReply ? 'reply' : 'command', call);
+      const channel = await this.openSession(isReply ? 'reply' : 'command', call, WINDOW_BYTES);
       return runCommand({ client: this.getClient(), channel, call }, command, commandLine);
     });
   }
@@ -132,10 +137,10 @@ export class Ssh2Transport implements SshTransport {
     return this.connection.client;
   }
 
-  private async openSession(kind: ChannelKind, call: Call) {
+  private async openSession(kind: ChannelKind, call: Call, windowBytes: number) {
     const client = this.getClient();
     const releaseSlot = await this.queue.acquire(kind, call);
-    return openSessionChannel(client, call, kind, releaseSlot);
+    return openSessionChannel(client, call, windowBytes, releaseSlot);
   }
 
   private openStream(
@@ -145,7 +150,11 @@ export class Ssh2Transport implements SshTransport {
   ): Promise<ShellChannel> {
     return this.calls.run({ name: command.name, timeoutMs: CALL_TIMEOUT_MS }, async (call) => {
       const commandLine = createCommandLine(command, size !== undefined);
-      const channel = await this.openSession('stream', call);
+      const channel = await this.openSession(
+        'stream',
+        call,
+        size ? PTY_WINDOW_BYTES : WINDOW_BYTES,
+      );
       const stream = new Ssh2Channel(channel, listener, () => this.streams.delete(stream));
       call.onAbort(() => stream.close());
       call.markSent();

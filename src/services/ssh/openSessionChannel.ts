@@ -3,13 +3,8 @@ import type Client from 'ssh2/lib/client.js';
 
 import { sleep } from '../common/sleep';
 import type { Call } from './CallRegistry';
-import type { ChannelKind } from './ChannelQueue';
 import { SshError } from './SshError';
 
-/** Output in flight delays the effect of Ctrl-C. A phone decrypts this much in about 0.1 s. */
-const STREAM_WINDOW_BYTES = 128 * 1024;
-/** Large enough that ordinary output needs no round trip to renew the window. */
-const COMMAND_WINDOW_BYTES = 1024 * 1024;
 const RETRY_DELAY_MS = 25;
 const MAX_RETRY_DELAY_MS = 1_000;
 
@@ -41,10 +36,9 @@ export async function retryChannelOpen<Channel>(call: Call, open: () => Promise<
 export async function openSessionChannel(
   client: Client,
   call: Call,
-  kind: ChannelKind,
+  windowBytes: number,
   releaseSlot: () => void,
 ) {
-  const windowBytes = kind === 'stream' ? STREAM_WINDOW_BYTES : COMMAND_WINDOW_BYTES;
   const open = () =>
     new Promise<ClientChannel>((resolve, reject) => {
       client.openSession(windowBytes, (error, channel) =>

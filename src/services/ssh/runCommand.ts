@@ -52,7 +52,8 @@ export async function runCommand(
   const stderrEnded = new Promise((resolve) => channel.stderr.once('end', resolve));
 
   call.onAbort(() => {
-    // An abandoned command would hold one of the host's sessions until it exits.
+    // An abandoned command holds one of the host's sessions until it exits. Not every host
+    // delivers the signal: OpenSSH 9.2 ignores it for root.
     channel.signal('TERM');
     closeChannel(channel);
   });
