@@ -17,6 +17,8 @@ export interface DialogControls {
   cursorIndex: number;
   /** Set while a digit would not choose an option: the key that moves the focus toward the list. */
   focusKey?: KeyName;
+  /** The cursor index at which Enter ends a multi-select question. If undefined, Right ends it. */
+  submitButtonIndex?: number;
   textField?: DialogTextField;
 }
 

@@ -25,6 +25,7 @@ function listPastes({ text, imagePaths, previousInputText }: UnsubmittedMessage)
 /** Delivers drafts, and remembers what an attempt left behind so that a retry does not double it. */
 export class MessageSender {
   private readonly unsubmittedMessages = new Map<PaneKey, UnsubmittedMessage>();
+  private readonly submittedMessages = new Map<PaneKey, UnsubmittedMessage>();
   private readonly uploads = new Map<PaneKey, { previewUris: string[]; paths: string[] }>();
 
   constructor(
@@ -47,6 +48,12 @@ export class MessageSender {
       await this.submitMessage(writer, { text: draft.text, imagePaths });
     }
     this.uploads.delete(paneKey);
+  }
+
+  /** An agent that is interrupted before it responds puts the last message back in its input box. */
+  handleInterrupt(paneKey: PaneKey): void {
+    const message = this.unsubmittedMessages.get(paneKey) ?? this.submittedMessages.get(paneKey);
+    if (message) this.unsubmittedMessages.set(paneKey, message);
   }
 
   private async uploadOnce(
@@ -85,5 +92,6 @@ export class MessageSender {
     }
     await writer.writeToInputBox(createKeyStep('Enter', true));
     this.unsubmittedMessages.delete(paneKey);
+    this.submittedMessages.set(paneKey, current);
   }
 }

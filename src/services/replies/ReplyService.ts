@@ -87,6 +87,7 @@ export class ReplyService {
     if (elapsedMs < MIN_INTERRUPT_INTERVAL_MS) return { status: 'sent' };
     return this.runReply(paneKey, undefined, async (writer) => {
       await writer.readInputBox();
+      this.messageSender.handleInterrupt(paneKey);
       await writer.writeToInputBox(createKeyStep('Escape', true));
       this.interruptTimes.set(paneKey, Date.now());
     });

@@ -40,8 +40,11 @@ function planOption({ prompt, controls }: PromptState, optionIndex: number): Rep
   return planCursorMove(controls, optionIndex) ?? createKeyStep('Enter', true);
 }
 
-/** Right leaves a multi-select question, for the next question or the review. */
+/** Leaves a multi-select question, for the next question or the review. */
 function planSelectionEnd(controls: DialogControls): ReplyStep {
+  if (controls.submitButtonIndex !== undefined) {
+    return planCursorMove(controls, controls.submitButtonIndex) ?? createKeyStep('Enter', true);
+  }
   return controls.focusKey ? createKeyStep(controls.focusKey) : createKeyStep('Right', true);
 }
 
@@ -82,7 +85,9 @@ export function planTextStep(
   if (!textField) throw new ReplyRejectedError('promptChanged');
   if (controls.focusKey === 'ShiftLeft') return createKeyStep(controls.focusKey);
   // An earlier attempt can have left the same text in the field.
-  const hasText = textField.text !== '' && (hasPasted || isPastedText(textField.text, text));
+  const isUnchecked = prompt.options[textField.optionIndex ?? -1]?.isChecked === false;
+  const hasText =
+    textField.text !== '' && !isUnchecked && (hasPasted || isPastedText(textField.text, text));
   if (!hasText && (hasPasted || textField.text !== ''))
     throw new ReplyRejectedError('inputNotEmpty');
   // In a multi-select question, Enter would clear the row's checkbox.

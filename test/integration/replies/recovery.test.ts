@@ -102,6 +102,17 @@ test('continues after the images that the box already holds', async () => {
   expect(imagePaths).toHaveLength(2);
 });
 
+test('does not append a message to the one that the agent restored after Stop', async () => {
+  const { agent, pane, session, sshd, waitForEvents } = await startAgent({ agent: 'claude-code' });
+  await pane.sendText('delete the cache');
+  await session.replies.interruptAgent((await pane.waitFor()).key);
+  await waitForEvents(2);
+  await sshd.runTmux('send-keys', '-t', agent.paneId, '-l', 'delete the cache');
+  await agent.readState();
+
+  expect(await pane.sendText('keep the cache')).toEqual(createRejection('inputNotEmpty'));
+});
+
 describe('after the link drops', () => {
   test('resolves an approval that arrived as sent, without repeating it', async () => {
     const fixture = await startAgent({ agent: 'codex', request: TEST_REQUEST });

@@ -1,17 +1,13 @@
 import type { AgentMode } from '../../../types/agent';
 import type { Dialog, ScreenState } from '../../../types/agentScreen';
 import { parseOptionList } from '../screen/parseOptionList';
-import { isRule, isUnindented, joinWords, removeEmptyLines } from '../screen/screenLines';
+import { isUnindented, joinWords, removeEmptyLines } from '../screen/screenLines';
+import { findInputBox } from './inputBox';
 import { parsePermissionDialog } from './parsePermissionDialog';
 import { parsePlanDialog } from './parsePlanDialog';
 import { parseQuestionDialog } from './parseQuestionDialog';
+import { parseReviewDialog } from './parseReviewDialog';
 import { parseTrustDialog } from './parseTrustDialog';
-
-interface InputBox {
-  startIndex: number;
-  text: string;
-  footerText: string;
-}
 
 // A narrow pane cuts the mode's name after its first word.
 const MODE_PATTERNS: [AgentMode, RegExp][] = [
@@ -22,27 +18,12 @@ const MODE_PATTERNS: [AgentMode, RegExp][] = [
   ['Manual', /[⏸⏵] manual/],
 ];
 
-const PLACEHOLDER_PATTERN = /^(Try "|Press up to edit queued)/;
 const WORKING_TITLE_PATTERN = /^[\u2800-\u28ff◐◑◒◓] /;
 const ACTIVITY_GLYPH_PATTERN = /^[·*✢✳✶✻✽] /;
 const ACTIVITY_PATTERN = /…( \(|$)|Waiting for \d+ background|MCP tasks? still running/;
+const MENU_HEADING_PATTERN =
+  /^ {2}(Select|Switch|Resume|Rewind|Settings|Status|Config|Help|Permissions|Effort|Plugins?|Manage|Hooks|Theme|Login)\b/;
 const MAX_TRAILING_LINE_COUNT = 20;
-
-/** The box is a rule, which can carry the session's name, a `❯` row, and a second rule. */
-function findInputBox(lines: string[]): InputBox | undefined {
-  const lowerRuleIndex = lines.findLastIndex(isUnindented);
-  if (!isRule(lines[lowerRuleIndex] ?? '')) return undefined;
-  const cursorIndex = lines.slice(0, lowerRuleIndex).findLastIndex(isUnindented);
-  if (!/^[❯>]( |$)/.test(lines[cursorIndex] ?? '') || !lines[cursorIndex - 1]?.startsWith('─')) {
-    return undefined;
-  }
-  const text = joinWords(lines.slice(cursorIndex, lowerRuleIndex)).slice(1).trim();
-  return {
-    startIndex: cursorIndex - 1,
-    text: PLACEHOLDER_PATTERN.test(text) ? '' : text,
-    footerText: joinWords(lines.slice(lowerRuleIndex + 1)),
-  };
-}
 
 function parseMode(footerText: string): AgentMode | undefined {
   // Older versions draw only the shortcuts hint in Manual mode.
@@ -56,8 +37,13 @@ function hasActivityLine(linesAboveBox: string[]): boolean {
   return ACTIVITY_GLYPH_PATTERN.test(line) && ACTIVITY_PATTERN.test(line);
 }
 
-/** A menu starts with a `▔` rule, of which a notice can overwrite all but the last cell. */
+/**
+ * A menu starts with a `▔` rule, of which a notice can overwrite all but the last cell. In other
+ * display modes it starts with a dialog's rule, and only its heading tells the two apart.
+ */
 function hasMenu(lines: string[]): boolean {
+  const ruleIndex = lines.findLastIndex((line) => line.startsWith('─'));
+  if (ruleIndex >= 0 && MENU_HEADING_PATTERN.test(lines[ruleIndex + 1] ?? '')) return true;
   const menuIndex = lines.findLastIndex((line) => line.startsWith('▔') || /^ ?\S.*▔$/.test(line));
   return menuIndex >= 0 && lines.slice(menuIndex + 1).every((line) => !/^ ?\S/.test(line));
 }
@@ -76,6 +62,7 @@ function parseDialog(lines: string[]): Dialog | undefined {
   const list = parseOptionList(lines);
   if (!list || !isAtScreenEnd(lines, list.endIndex)) return parseTrustDialog(lines);
   return (
+    parseReviewDialog(lines, list) ??
     parseQuestionDialog(lines, list) ??
     parsePlanDialog(lines, list) ??
     parsePermissionDialog(lines, list) ??
@@ -94,12 +81,15 @@ export function parseClaudeCodeScreen(lines: string[], paneTitle: string): Scree
     return {
       status: isWorking ? 'working' : 'idle',
       mode: parseMode(inputBox.footerText),
-      inputText: inputBox.text,
-      isMenuOpen: false,
+      inputText: inputBox.acceptsMessage ? inputBox.text : undefined,
+      isMenuOpen: !inputBox.acceptsMessage,
     };
   }
   const isMenuOpen = hasMenu(lines);
-  const dialog = isMenuOpen ? undefined : parseDialog(lines);
-  if (dialog) return { status: 'blocked', dialog, isMenuOpen };
+  const dialog = parseDialog(lines);
+  // The full-screen display mode draws a plan under a menu's rule.
+  if (dialog && (!isMenuOpen || dialog.prompt.subject === 'plan')) {
+    return { status: 'blocked', dialog, isMenuOpen: false };
+  }
   return { status: hasWorkingTitle ? 'working' : 'idle', isMenuOpen };
 }

@@ -35,7 +35,7 @@ function getSubject(heading: string, questionText: string): PromptSubject {
   if (/^(Create|Overwrite|Write) file/.test(heading)) return 'create';
   if (/^Read\b/.test(heading)) return 'read';
   const isCommand =
-    heading === '' ? questionText.includes('proceed') : /^\w+ command/.test(heading);
+    heading === '' ? questionText.includes('proceed') : /^(Bash|\w+ command)\b/.test(heading);
   return isCommand ? 'command' : 'tool';
 }
 
@@ -118,7 +118,9 @@ export function parsePermissionRequest(requestText: RequestText): Request {
     [
       PLAIN_HEADING_PATTERN.test(heading) ? '' : heading,
       explanation,
-      joinWords(noteLines).replace(ROUTINE_NOTE_PATTERN, '').trim(),
+      joinWords(noteLines.map((line) => removeMargin(line, 1)))
+        .replace(ROUTINE_NOTE_PATTERN, '')
+        .trim(),
     ]
       .filter((part) => part !== '')
       .join('\n');
@@ -129,9 +131,11 @@ export function parsePermissionRequest(requestText: RequestText): Request {
     const identityText = `${intro}\n${preview.replace(/^ +[+-]/gm, '')}`;
     return { subject, detail: intro, preview, description: describe(''), identityText };
   }
+  // The same command is another request under a heading such as `Bash command (unsandboxed)`.
+  const qualifier = /\(\w+\)/.exec(heading)?.[0] ?? '';
   if (subject === 'command' && !hasDashedRules) {
     const [detail, explanation] = splitUnruledCommand(bodyLines, paneWidth);
-    const identityText = `${detail}\n${explanation}`;
+    const identityText = `${qualifier}\n${detail}\n${explanation}`;
     return { subject, detail, description: describe(explanation), identityText };
   }
   const body = unwrapBlock(
@@ -143,6 +147,6 @@ export function parsePermissionRequest(requestText: RequestText): Request {
     subject,
     detail: subject === 'read' ? body.replace(/^Read\((.*)\)$/s, '$1') : body,
     description: describe(intro),
-    identityText: subject === 'command' ? body : `${heading}\n${intro}\n${body}`,
+    identityText: subject === 'command' ? `${qualifier}\n${body}` : `${heading}\n${intro}\n${body}`,
   };
 }

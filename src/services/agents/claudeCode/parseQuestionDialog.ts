@@ -1,26 +1,23 @@
-import type { PromptContent, PromptOption } from '../../../types/agent';
+import type { PromptOption } from '../../../types/agent';
 import type { Dialog } from '../../../types/agentScreen';
 import { createIdentity } from '../screen/createIdentity';
 import { createPrompt } from '../screen/createPrompt';
 import { findCursorIndex, type ListRow, type OptionList } from '../screen/parseOptionList';
-import { getIndent, isRule, joinWords, trimEmptyLines } from '../screen/screenLines';
+import { getIndent, isRule, joinWords } from '../screen/screenLines';
 import { isWrapped, joinWrappedLines, unwrapLines } from '../screen/unwrapLines';
-import { findFocusKey, findQuestion, measurePaneWidth, removeMargin } from './dialogParts';
+import { findFocusKey, measurePaneWidth, removeMargin } from './dialogParts';
+import { parseQuestionHeader } from './parseQuestionHeader';
 
 const CHECKBOX_PATTERN = /^\[(.)\] ?/;
 const CHECKBOX_WIDTH = 4;
-const TEXT_PLACEHOLDER_PATTERN = /^Type something\.?$/;
+const TEXT_PLACEHOLDER_PATTERN = /^Type something( else|\.)?$/;
+const ANSWER_MARK_PATTERN = / ✔$/;
 const PREVIEW_BOX_PATTERN = / [┌│└]/;
 const MARGIN_WIDTH = 2;
+const PADDING_WIDTH = 2;
 
 /** Shown if the question has scrolled off a short pane, until history supplies it. */
 const HIDDEN_QUESTION_TEXT = 'Choose an option';
-
-function parseProgress(tabText: string): PromptContent['questionProgress'] {
-  const marks = tabText.match(/[☐☒]/g) ?? [];
-  if (marks.length < 2) return undefined;
-  return { answeredCount: marks.filter((mark) => mark === '☒').length, totalCount: marks.length };
-}
 
 function parseChoiceRow(row: ListRow, paneWidth: number): PromptOption {
   const checkboxMark = CHECKBOX_PATTERN.exec(row.lines[0] ?? '')?.[1];
@@ -30,7 +27,7 @@ function parseChoiceRow(row: ListRow, paneWidth: number): PromptOption {
   const labelLineCount =
     lines.findIndex((line, index) => !isWrapped(line, lines[index + 1] ?? '', width)) + 1;
   return {
-    label: joinWrappedLines(lines.slice(0, labelLineCount), width).replace(/ ✔$/, ''),
+    label: joinWrappedLines(lines.slice(0, labelLineCount), width).replace(ANSWER_MARK_PATTERN, ''),
     description: joinWrappedLines(lines.slice(labelLineCount), width) || undefined,
     role: 'choice',
     isChecked: checkboxMark === undefined ? undefined : checkboxMark !== ' ',
@@ -42,7 +39,9 @@ function parseTextRow(row: ListRow): PromptOption {
   // The unnumbered button of a multi-select question follows its text row.
   const hasButton = checkboxMark !== undefined && /^(Submit|Next)$/.test(row.lines.at(-1) ?? '');
   return {
-    label: joinWords(hasButton ? row.lines.slice(0, -1) : row.lines).replace(CHECKBOX_PATTERN, ''),
+    label: joinWords(hasButton ? row.lines.slice(0, -1) : row.lines)
+      .replace(CHECKBOX_PATTERN, '')
+      .replace(ANSWER_MARK_PATTERN, ''),
     role: 'text',
     isChecked: checkboxMark === undefined ? undefined : checkboxMark !== ' ',
   };
@@ -53,7 +52,7 @@ function parsePreviewRow(row: ListRow): PromptOption {
   const labelLines = row.lines
     .filter((line) => getIndent(line) <= MARGIN_WIDTH)
     .map((line) => line.split(PREVIEW_BOX_PATTERN)[0] ?? '');
-  return { label: joinWords(labelLines).replace(/ ✔$/, ''), role: 'choice' };
+  return { label: joinWords(labelLines).replace(ANSWER_MARK_PATTERN, ''), role: 'choice' };
 }
 
 /** The text row is the last one above the rule, unless the list is scrolled and hides it. */
@@ -64,55 +63,24 @@ function findTextRowIndex(rows: ListRow[]): number {
   return isAdjacent ? belowRuleIndex - 1 : -1;
 }
 
-function parseReview(lines: string[], list: OptionList, tabIndex: number): Dialog | undefined {
-  const question = findQuestion(lines, list);
-  if (!question) return undefined;
-  const answerLines = lines.slice(Math.max(tabIndex, 0), question.startIndex);
-  const firstIndex = answerLines.findIndex((line) => /^ *[⚠●]/.test(line));
-  const detail = joinWords(firstIndex < 0 ? [] : answerLines.slice(firstIndex))
-    .replace(/ ?● /g, '\n')
-    .replaceAll(' → ', '\n→ ')
-    .trim();
-  return {
-    prompt: createPrompt({
-      kind: 'question',
-      subject: 'review',
-      text: question.text,
-      detail,
-      isDetailTruncated: tabIndex < 0,
-      options: list.rows.map((row) => ({ label: joinWords(row.lines), role: 'choice' })),
-      textDelivery: 'unsupported',
-    }),
-    controls: {
-      optionNumbers: list.rows.map((row) => row.number),
-      cursorIndex: findCursorIndex(list.rows),
-    },
-    identity: createIdentity({ subject: 'review', texts: [detail] }),
-    startIndex: Math.max(tabIndex, 0),
-  };
-}
-
-/** Parses the dialogs of the AskUserQuestion tool, which start with a rule and a row of tabs. */
+/** Parses one question of the AskUserQuestion tool. */
 export function parseQuestionDialog(lines: string[], list: OptionList): Dialog | undefined {
   const { rows } = list;
-  const ruleIndex = lines.slice(0, list.startIndex).findLastIndex((line) => line.startsWith('─'));
-  const headerLines = trimEmptyLines(lines.slice(ruleIndex + 1, list.startIndex));
-  const hasTabs = /^[← ]{0,4}[☐☒]/.test(headerLines[0] ?? '');
-  const startIndex = hasTabs ? Math.max(ruleIndex, 0) : -1;
-  if (rows[0]?.lines[0] === 'Submit answers' && rows.length === 2) {
-    return parseReview(lines, list, startIndex);
-  }
+  const header = parseQuestionHeader(lines, list.startIndex);
   const footerLines = lines.slice(list.endIndex);
   const hasSecondRule = rows.some((row) => row.isBelowRule) || isRule(footerLines[0] ?? '');
-  if (!/Enter to select/.test(joinWords(footerLines)) || !(hasTabs || hasSecondRule))
-    return undefined;
+  const hasEmptyTextRow = rows.at(-1)?.lines[0]?.includes('Type something') ?? false;
+  const isQuestion = header.hasTabs || hasSecondRule || hasEmptyTextRow;
+  const hasHints = /enter to (select|submit|confirm)|space to toggle/i.test(joinWords(footerLines));
+  if (!isQuestion || !hasHints || rows.length < 2) return undefined;
 
-  const paneWidth = measurePaneWidth(lines);
-  const tabLineCount = hasTabs ? Math.max(headerLines.indexOf(''), 1) : 0;
-  const questionLines = trimEmptyLines(headerLines.slice(tabLineCount));
+  // Newer versions pad the dialog on both sides, and have no row below a second rule.
+  const padding = hasSecondRule ? 0 : PADDING_WIDTH;
+  const paneWidth = measurePaneWidth(lines) - padding;
+  const hasMargin = header.bodyLines[0]?.charAt(padding) === '│';
   const text = unwrapLines(
-    questionLines.map((line) => removeMargin(line, 0)),
-    paneWidth - (questionLines[0]?.startsWith('│') ? MARGIN_WIDTH : 0),
+    header.bodyLines.map((line) => removeMargin(line, padding)),
+    paneWidth - padding - (hasMargin ? MARGIN_WIDTH : 0),
   );
   const hasPreview = rows[0]?.lines[0]?.includes(' ┌─') ?? false;
   const textIndex = hasPreview ? -1 : findTextRowIndex(rows);
@@ -129,10 +97,10 @@ export function parseQuestionDialog(lines: string[], list: OptionList): Dialog |
       kind: 'question',
       subject: 'question',
       text: text || HIDDEN_QUESTION_TEXT,
-      isDetailTruncated: !hasTabs,
+      isDetailTruncated: !header.hasTabs,
       options,
       isMultiSelect: options[0]?.isChecked !== undefined,
-      questionProgress: parseProgress(joinWords(headerLines.slice(0, tabLineCount))),
+      questionProgress: header.progress,
       textDelivery: textLabel === undefined ? 'denyThenMessage' : 'answer',
     }),
     controls: {
@@ -140,6 +108,7 @@ export function parseQuestionDialog(lines: string[], list: OptionList): Dialog |
       optionNumbers: hasPreview ? [] : rows.map((row) => row.number),
       cursorIndex,
       focusKey: findFocusKey(acceptsDigit, cursorIndex),
+      submitButtonIndex: hasSecondRule ? undefined : rows.length,
       textField:
         textLabel === undefined
           ? undefined
@@ -150,6 +119,6 @@ export function parseQuestionDialog(lines: string[], list: OptionList): Dialog |
       texts: [text, ...choices.map(({ label, description = '' }) => label + description)],
       firstOptionNumber: rows[0]?.number,
     }),
-    startIndex: Math.max(startIndex, 0),
+    startIndex: header.startIndex,
   };
 }

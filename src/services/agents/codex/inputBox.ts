@@ -27,9 +27,11 @@ export function hasKeyHints(lines: string[]): boolean {
 }
 
 /** `›` also starts sent messages and selected options, so the footer decides. */
-export function findInputBox(lines: string[]): InputBox | undefined {
+export function findInputBox(screenLines: string[]): InputBox | undefined {
+  // Some themes animate braille dots in the empty cells around the box.
+  const lines = screenLines.map((line) => line.replace(/[\u2800-\u28ff]/g, ' ').trimEnd());
   const startIndex = lines.findLastIndex((line) => isUnindented(line) && !isRule(line));
-  if (!lines[startIndex]?.startsWith('›')) return undefined;
+  if (!/^[›»]/.test(lines[startIndex] ?? '')) return undefined;
   const boxLines = lines.slice(startIndex);
   const ruleIndex = boxLines.findIndex((line) => isRule(line));
   const footerIndex = ruleIndex >= 0 ? ruleIndex : boxLines.lastIndexOf('');

@@ -22,6 +22,7 @@ export interface OptionList {
 const ROW_PATTERN = /^([ ❯›↑↓]{0,12})(\d{1,2})\.(?: |$)/;
 const CURSOR_PATTERN = /^ {0,10}[❯›]/;
 const CURSOR_WIDTH = 2;
+const CHECKBOX_SEARCH_LINE_COUNT = 4;
 
 export function hasCursor(line: string): boolean {
   return CURSOR_PATTERN.test(line);
@@ -40,17 +41,34 @@ function parseRow(line: string, numberColumn: number): ListRow | undefined {
   };
 }
 
-function isContinuation(line: string, numberColumn: number): boolean {
-  return line === '' || getIndent(line.replace('❯', ' ')) > numberColumn + 1;
+function isContinuation(line: string, minIndent: number): boolean {
+  return line === '' || getIndent(line.replace('❯', ' ')) >= minIndent;
 }
 
-function findFirstRowIndex(lines: string[], anchorIndex: number, numberColumn: number): number {
+/** Older versions of Claude Code start the description of a checkbox row under its number. */
+function getContinuationIndent(lines: string[], anchorIndex: number, numberColumn: number): number {
+  const nearbyLines = lines.slice(
+    Math.max(anchorIndex - CHECKBOX_SEARCH_LINE_COUNT, 0),
+    anchorIndex + 1,
+  );
+  const hasCheckboxes = nearbyLines.some((line) =>
+    /^\[.\] /.test(parseRow(line, numberColumn)?.lines[0] ?? ''),
+  );
+  return hasCheckboxes ? numberColumn : numberColumn + 2;
+}
+
+function findFirstRowIndex(
+  lines: string[],
+  anchorIndex: number,
+  numberColumn: number,
+  minIndent: number,
+): number {
   let firstRowIndex = -1;
   for (let index = anchorIndex; index >= 0; index -= 1) {
     const line = lines[index] ?? '';
     const row = parseRow(line, numberColumn);
     if (row) firstRowIndex = index;
-    if (row ? row.number === 1 : !isContinuation(line, numberColumn) && !isRule(line)) break;
+    if (row ? row.number === 1 : !isContinuation(line, minIndent) && !isRule(line)) break;
   }
   return firstRowIndex;
 }
@@ -61,7 +79,8 @@ export function parseListAt(
   anchorIndex: number,
   numberColumn: number,
 ): OptionList | undefined {
-  const startIndex = findFirstRowIndex(lines, anchorIndex, numberColumn);
+  const minIndent = getContinuationIndent(lines, anchorIndex, numberColumn);
+  const startIndex = findFirstRowIndex(lines, anchorIndex, numberColumn, minIndent);
   if (startIndex < 0) return undefined;
   const rows: ListRow[] = [];
   let endIndex = startIndex;
@@ -78,8 +97,9 @@ export function parseListAt(
     } else if (isRule(line)) {
       isBelowRule = true;
       continue;
-    } else if (previousRow && !isBelowRule && isContinuation(line, numberColumn)) {
-      previousRow.lines.push(line.slice(previousRow.textColumn));
+    } else if (previousRow && !isBelowRule && isContinuation(line, minIndent)) {
+      const text = line.replace(/^( *)❯/, '$1 ');
+      previousRow.lines.push(text.slice(Math.min(previousRow.textColumn, getIndent(text))));
     } else {
       break;
     }
