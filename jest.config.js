@@ -53,6 +53,7 @@ module.exports = {
     ]),
     createScreenProject('ios'),
     createScreenProject('android'),
+    createNodeProject('native', ['<rootDir>/test/native/**/*.test.ts']),
     createNodeProject('integration', ['<rootDir>/test/integration/**/*.test.ts']),
   ],
 };

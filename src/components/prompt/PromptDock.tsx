@@ -46,7 +46,11 @@ export function PromptDock({ pane, onOpenTerminal }: PromptDockProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexShrink: 1, borderColor: applyOpacity(colors.amber, 0.4) },
+  card: {
+    flexShrink: 1,
+    marginHorizontal: spacing.xs,
+    borderColor: applyOpacity(colors.amber, 0.4),
+  },
   content: { gap: 10, padding: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flex: 1, fontWeight: '600' },
