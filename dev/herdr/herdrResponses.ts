@@ -36,7 +36,6 @@ export function formatPane(pane: ModelPane) {
     foreground_cwd: pane.directory,
     label: pane.label,
     terminal_title: pane.terminalTitle,
-    terminal_title_stripped: pane.terminalTitle?.replace(/^[^\p{L}\p{N}] /u, ''),
     agent,
     agent_status: pane.status,
     agent_session:

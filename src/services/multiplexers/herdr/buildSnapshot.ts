@@ -3,6 +3,7 @@ import isDeepEqual from 'fast-deep-equal';
 import type { AgentKind } from '../../../types/agent';
 import type { Container } from '../../../types/pane';
 import { abbreviateHomeDirectory } from '../abbreviateHomeDirectory';
+import { formatPaneTitle } from '../formatPaneTitle';
 import type { MultiplexerSnapshot, PaneSnapshot } from '../Multiplexer';
 import { qualifyId } from './herdrIds';
 import type { HerdrPane } from './herdrSchemas';
@@ -79,11 +80,6 @@ function describeAgent(pane: HerdrPane) {
   };
 }
 
-function getTitle(pane: HerdrPane, directory: string): string {
-  const reportedTitle = pane.label ?? pane.title ?? pane.terminal_title_stripped ?? pane.agent;
-  return reportedTitle ?? (directory.split('/').pop() || pane.pane_id);
-}
-
 /** herdr reports no times, but its sequence numbers order the status changes of one session. */
 function sortBlockedFirst({ panes, agents }: HerdrSession['tree']): HerdrPane[] {
   const sequenceNumbers = new Map(agents.map((agent) => [agent.pane_id, agent.state_change_seq]));
@@ -104,13 +100,21 @@ function buildPanes(
     const id = qualifyId(name, pane.pane_id);
     const path = pane.foreground_cwd ?? pane.cwd ?? '';
     const directory = abbreviateHomeDirectory(path, state.homeDirectory);
+    const terminalTitle = pane.terminal_title ?? '';
+    const agentFields = describeAgent(pane);
     return {
       id,
       // A restarted server restores pane ids, but gives every pane a new terminal id.
       serverId: pane.terminal_id,
       containerId: qualifyId(name, pane.tab_id),
-      title: getTitle(pane, directory),
-      terminalTitle: pane.terminal_title ?? '',
+      title: formatPaneTitle({
+        label: pane.label ?? pane.title ?? '',
+        terminalTitle,
+        agent: agentFields.agent,
+        path,
+        fallbackTitle: agentFields.agentName ?? (directory.split('/').pop() || pane.pane_id),
+      }),
+      terminalTitle,
       locationLabel: `${getName(pane.workspace_id)} › ${getName(pane.tab_id)}`,
       command: '',
       path,
@@ -119,7 +123,7 @@ function buildPanes(
       isDead: pane.restore_error !== undefined,
       screenText: (pane.agent && state.screensByPaneId.get(id)) ?? '',
       replyToken: '',
-      ...describeAgent(pane),
+      ...agentFields,
     };
   });
 }

@@ -31,7 +31,6 @@ const paneSchema = z.object({
   label: optionalTextSchema,
   title: optionalTextSchema,
   terminal_title: optionalTextSchema,
-  terminal_title_stripped: optionalTextSchema,
   cwd: optionalTextSchema,
   foreground_cwd: optionalTextSchema,
   restore_error: optionalTextSchema,

@@ -69,7 +69,8 @@ describe('tree', () => {
   test.each([
     [{ label: 'api', terminalTitle: 'vim', agent: 'codex' }, 'api'],
     [{ terminalTitle: 'vim', agent: 'codex' }, 'vim'],
-    [{ agent: 'codex' }, 'codex'],
+    [{ agent: 'codex' }, 'Codex'],
+    [{ agent: 'gemini' }, 'gemini'],
     [{}, 'shop'],
     [{ directory: '/home/dev' }, '~'],
     [{ directory: '/' }, 'w1:p1'],

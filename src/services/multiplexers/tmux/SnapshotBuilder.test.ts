@@ -35,7 +35,7 @@ describe('titles', () => {
   test.each<[Partial<PaneRow>, string]>([
     [{ label: 'api', title: 'Fix the build' }, 'api'],
     [{ title: '✳ Fix the build' }, 'Fix the build'],
-    [{ title: '⠹ Fix the build | api' }, 'Fix the build | api'],
+    [{ title: '⠹ Fix the build | api' }, 'Fix the build'],
     [{ title: '◐ Fix the build' }, 'Fix the build'],
     [{ title: '[ ! ] Action Required | Fix the build' }, 'Fix the build'],
     [{ title: '[ . ] Action Required', command: 'codex' }, 'Codex'],
@@ -105,6 +105,30 @@ test('orders panes by session name, then by window and pane index', () => {
   );
 
   expect(panes.map(({ id }) => id)).toEqual(['%4', '%3', '%2', '%1']);
+});
+
+describe('versions', () => {
+  test.each(['3.2a', '3.10', 'next-3.7', 'master'])('lists the panes of tmux %s', (version) => {
+    expect(buildPanes(`version\ttmux\t${version}\n`, formatPaneRecord())).toHaveLength(1);
+  });
+
+  test('reports a release before 3.2 as unsupported', () => {
+    const builder = createBuilder('version\ttmux\t3.1c\n', SERVER_RECORD, formatPaneRecord());
+
+    expect(builder.buildSnapshot()).toMatchObject({
+      panes: [],
+      problems: [{ code: 'unsupportedVersion', versions: { installed: '3.1c', minimum: '3.2' } }],
+    });
+  });
+
+  test.each([
+    ['3.4', '$HOME \\$1'],
+    ['3.5a', '\\$HOME \\$1'],
+  ])('shows an escaped dollar sign from tmux %s as %j', (version, expectedTitle) => {
+    const paneRecord = formatPaneRecord({ label: '\\$HOME \\$1' });
+
+    expect(buildPanes(`version\ttmux\t${version}\n`, paneRecord)[0]?.title).toBe(expectedTitle);
+  });
 });
 
 describe('problems', () => {

@@ -3,12 +3,13 @@ import type { SupportedAgent } from '../../../types/agent';
 import type { MultiplexerProblem } from '../../../types/session';
 import { identifyAgent } from '../../agents/agentRegistry';
 import { abbreviateHomeDirectory } from '../abbreviateHomeDirectory';
+import { formatPaneTitle } from '../formatPaneTitle';
 import type { MultiplexerSnapshot, PaneSnapshot } from '../Multiplexer';
 import { buildContainers, formatWindowContainerId, selectVisibleRows } from './buildContainers';
 import { parseClaudeCodeState, type ClaudeCodeState } from './claudeCodeState';
-import { formatPaneTitle } from './formatPaneTitle';
 import { parsePaneRow, type PaneRow } from './recordFormat';
 import { isNotRunningMessage } from './tmuxErrors';
+import { isSupportedVersion, MINIMUM_VERSION, unescapeFormatOutput } from './tmuxVersion';
 
 interface ServerRecord {
   serverId: string;
@@ -29,6 +30,7 @@ interface ProcessRecord {
 /** Holds the host's records (see `recordFormat.ts`) and builds snapshots from them. */
 export class SnapshotBuilder {
   private readonly records = {
+    version: new Map<string, string>(),
     server: new Map<string, ServerRecord>(),
     /** A malformed pane record is kept as undefined, so that the snapshot reports it. */
     pane: new Map<string, PaneRecord | undefined>(),
@@ -37,6 +39,10 @@ export class SnapshotBuilder {
     error: new Map<string, string>(),
   };
   private previousPanes = new Map<string, PaneSnapshot>();
+
+  private get version(): string {
+    return this.records.version.get('tmux') ?? '';
+  }
 
   /** Adds, replaces and removes records. Ignores unknown kinds and an unterminated last line. */
   applyRecords(text: string): void {
@@ -49,6 +55,10 @@ export class SnapshotBuilder {
 
   /** A pane that equals its counterpart in the previous snapshot is the same object. */
   buildSnapshot(): MultiplexerSnapshot {
+    if (!isSupportedVersion(this.version)) {
+      const versions = { installed: this.version, minimum: MINIMUM_VERSION };
+      return { containers: [], panes: [], problems: [{ code: 'unsupportedVersion', versions }] };
+    }
     const paneRecords = Array.from(this.records.pane.values());
     const rows = selectVisibleRows(paneRecords.filter((record) => record !== undefined));
     const agentProcesses = this.findAgentProcesses();
@@ -70,17 +80,17 @@ export class SnapshotBuilder {
 
   private setRecord(kind: string, key: string, values: string[]): void {
     const [firstValue = '', secondValue = ''] = values;
-    if (kind === 'server') {
+    if (kind === 'version' || kind === 'error') {
+      this.records[kind].set(key, firstValue);
+    } else if (kind === 'server') {
       this.records.server.set(key, { serverId: firstValue, homeDirectory: secondValue });
     } else if (kind === 'pane') {
-      const row = parsePaneRow(values);
+      const row = parsePaneRow(values.map((value) => unescapeFormatOutput(value, this.version)));
       this.records.pane.set(key, row && { ...row, commandAgent: identifyAgent([row.command]) });
     } else if (kind === 'process') {
       this.setProcess(key, firstValue, secondValue);
     } else if (kind === 'screen') {
       this.records.screen.set(key, values.join('\t').replaceAll('\r', '\n'));
-    } else if (kind === 'error') {
-      this.records.error.set(key, firstValue);
     }
   }
 
@@ -122,7 +132,13 @@ export class SnapshotBuilder {
     return {
       id: row.paneId,
       containerId: formatWindowContainerId(row),
-      title: formatPaneTitle(row, agent),
+      title: formatPaneTitle({
+        label: row.label,
+        terminalTitle: row.title,
+        agent: agent ?? 'none',
+        path: row.path,
+        fallbackTitle: row.command || row.paneId,
+      }),
       locationLabel: `${row.sessionName}:${row.windowName}`,
       command: row.command,
       directory: abbreviateHomeDirectory(row.path, server?.homeDirectory ?? ''),
