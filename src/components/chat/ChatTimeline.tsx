@@ -53,7 +53,7 @@ export function ChatTimeline({
     onMessageDelivered,
   });
 
-  const contentRows = createContentRows(content, now);
+  const contentRows = createContentRows(content, pane?.prompt !== undefined, now);
   const isLoaded = content.kind !== 'loading' && content.kind !== 'failed';
   const workingAgentName = isLoaded && agentStatus === 'working' ? agentName : undefined;
   const rows = contentRows.concat(createTrailingRows(content, pendingMessages, workingAgentName));

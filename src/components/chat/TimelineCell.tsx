@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: sizes.maxContentWidth,
     alignSelf: 'center',
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     paddingBottom: spacing.sm,
   },
   timeLabel: { paddingVertical: spacing.sm, textAlign: 'center' },

@@ -12,6 +12,8 @@ import { TimelineCell } from './TimelineCell';
 import type { OutgoingActions } from './messages/OutgoingBubble';
 import type { TimelineRow } from './timelineRows';
 
+/** Fewer rows may not fill the screen. */
+const MIN_ROW_COUNT = 15;
 const POSITION_OPTIONS = { startRenderingFromBottom: true };
 
 interface TimelineListProps extends OutgoingActions {
@@ -48,6 +50,10 @@ export function TimelineList({
     if (sendingKey !== undefined) scrollToBottom();
   }, [sendingKey, scrollToBottom]);
 
+  // The list is also at its start for a moment before its first scroll to the bottom.
+  const shouldLoadAtStart =
+    olderMessages === 'available' && (!isAtBottom || rows.length < MIN_ROW_COUNT);
+
   return (
     <View style={styles.container}>
       <FlashList
@@ -69,7 +75,7 @@ export function TimelineList({
           <OlderMessagesHeader state={olderMessages} onLoad={onLoadOlderMessages} />
         }
         maintainVisibleContentPosition={POSITION_OPTIONS}
-        onStartReached={olderMessages === 'available' ? onLoadOlderMessages : undefined}
+        onStartReached={shouldLoadAtStart ? onLoadOlderMessages : undefined}
         onStartReachedThreshold={1}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

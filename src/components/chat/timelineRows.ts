@@ -13,10 +13,16 @@ export type TimelineRow = { key: string } & (
   | { type: 'outgoing'; message: OutgoingMessage }
 );
 
-/** Returns the rows for what the host holds. */
-export function createContentRows(content: ChatContent, now: number): TimelineRow[] {
+/** Returns the rows for what the host holds, less a question that the open prompt already shows. */
+export function createContentRows(
+  content: ChatContent,
+  hasPrompt: boolean,
+  now: number,
+): TimelineRow[] {
   if (content.kind === 'capture') return [{ type: 'capture', key: 'capture', text: content.text }];
-  return content.kind === 'transcript' ? createMessageRows(content, now) : [];
+  if (content.kind !== 'transcript') return [];
+  const messages = content.messages.filter((message) => !(hasPrompt && isOpenQuestion(message)));
+  return createMessageRows({ ...content, messages }, now);
 }
 
 /** Returns the rows that stay below the conversation. `workingAgentName` is set while it works. */
@@ -57,6 +63,10 @@ function createMessageRows(
       timeLabel: hasGap ? formatTime(at, now) : undefined,
     };
   });
+}
+
+function isOpenQuestion(message: ChatMessage): boolean {
+  return message.role === 'tool' && message.category === 'question' && message.status === 'running';
 }
 
 function formatTime(at: number, now: number): string {

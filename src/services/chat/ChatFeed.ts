@@ -11,6 +11,7 @@ import type { SshTransport } from '../ssh/SshTransport';
 import { TranscriptReader } from './TranscriptReader';
 import type { TranscriptLocation } from './locators/TranscriptLocator';
 import { getTranscriptLocator } from './locators/locatorRegistry';
+import type { TranscriptFile } from './transcriptCommands';
 
 /** The time until a result is checked again although the snapshot is unchanged. */
 const RECHECK_DELAYS_MS = {
@@ -100,7 +101,8 @@ export class ChatFeed {
         RECHECK_DELAYS_MS[location.status === 'found' ? location.evidence : location.status];
 
       if (agent && location.status === 'found') {
-        this.openTranscript(transport, agent, location.path);
+        const directory = target.snapshot.path;
+        this.openTranscript(transport, { agent, directory, path: location.path });
         this.readerSessionKey = getSessionKey(target);
       } else if (location.status === 'empty') {
         this.showWithoutTranscript({ kind: 'empty' });
@@ -123,10 +125,10 @@ export class ChatFeed {
     }, delayMs);
   }
 
-  private openTranscript(transport: SshTransport, agent: SupportedAgent, path: string): void {
-    if (this.reader?.file.path === path) return;
+  private openTranscript(transport: SshTransport, file: TranscriptFile): void {
+    if (this.reader?.file.path === file.path) return;
     this.reader?.setTransport(undefined);
-    const reader = new TranscriptReader({ agent, path }, (content) => {
+    const reader = new TranscriptReader(file, (content) => {
       if (this.reader === reader) this.setContent(content);
     });
     this.reader = reader;

@@ -81,7 +81,7 @@ export class TranscriptReader {
     if (!this.range || page.isReset || page.startOffset !== this.cursor.offset) {
       this.range = {
         transcriptId: `${this.file.path}#${this.replacementCount}`,
-        transcript: new Transcript(this.file.agent),
+        transcript: new Transcript(this.file.agent, this.file.directory),
         startOffset: page.startOffset,
         pagingState: 'available',
       };

@@ -19,6 +19,8 @@ export interface TranscriptFile {
   agent: SupportedAgent;
   /** An absolute path. */
   path: string;
+  /** The agent's working directory. */
+  directory?: string;
 }
 
 export interface TranscriptCursor {

@@ -5,6 +5,7 @@ import {
   createClaudeQueueRecord,
   createClaudeResultRecord,
   createClaudeUserRecord,
+  createCodexItemRecord,
   listTranscriptRecordings,
 } from '../../../../test/support/transcriptRecords';
 import { parseTranscript } from '../parseTranscript';
@@ -59,6 +60,15 @@ test('keeps the identity of messages when an older page arrives', () => {
   transcript.prependLines(createLines(0, createClaudeUserRecord('first')));
 
   expect(transcript.getConversation().messages[1]).toBe(message);
+});
+
+test('shows the path of an edit relative to the directory', () => {
+  const transcript = new Transcript('codex', '/srv/api');
+  const item = { type: 'FileChange', changes: { '/srv/api/src/a.ts': { type: 'update' } } };
+
+  transcript.appendLines(createLines(0, createCodexItemRecord(item)));
+
+  expect(transcript.getConversation().messages).toMatchObject([{ text: 'Edit src/a.ts' }]);
 });
 
 test('lists a prompt as queued until the agent takes it', () => {

@@ -31,7 +31,11 @@ export class Transcript {
   private inputLog = new InputLog();
   private conversation: Conversation = { messages: [], queuedMessages: [], recordedInputs: [] };
 
-  constructor(agent: SupportedAgent) {
+  /** Paths inside `directory` are shown relative to it. */
+  constructor(
+    agent: SupportedAgent,
+    private readonly directory = '',
+  ) {
     this.format = getTranscriptFormat(agent);
   }
 
@@ -83,7 +87,7 @@ export class Transcript {
     const record = readObject(parseJson(json.trim()));
     const at = Date.parse(readString(record.timestamp)) || undefined;
     return this.format
-      .parseRecord(record)
+      .parseRecord(record, this.directory)
       .map((event, index) => ({ id: `${position}.${index}`, position, at, event }));
   }
 }

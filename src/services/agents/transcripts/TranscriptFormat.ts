@@ -28,5 +28,6 @@ export interface TranscriptFormat {
   recordTypes: readonly string[];
   /** The types that mark a record as tool output, which the host shortens more than messages. */
   toolOutputTypes: readonly string[];
-  parseRecord(record: JsonObject): TranscriptEvent[];
+  /** `directory` stands in for a working directory that the record does not name. */
+  parseRecord(record: JsonObject, directory: string): TranscriptEvent[];
 }

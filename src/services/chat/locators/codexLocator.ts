@@ -23,7 +23,7 @@ export const codexLocator: TranscriptLocator = {
     const threadId = validateSessionId(agentSessionId) ?? TITLE_THREAD_ID.exec(terminalTitle)?.[0];
     const threadName = getThreadName(terminalTitle);
     const isNewThread = isNewThreadScreen(screenText) || target.pane.prompt?.subject === 'trust';
-    if (!threadId && !threadName && isNewThread) return { status: 'empty' };
+    if (!threadId && isNewThread) return { status: 'empty' };
 
     const processIds = threadId ? [] : await listProcessArguments(target);
     const command = createCodexLocateCommand({ threadId, threadName, directory, processIds });

@@ -31,7 +31,7 @@ const FAILURE_OUTPUT =
   /^(?:Process exited with code|Exit code:) -?[1-9]|^Script failed|verification failed/m;
 const OUTPUT_HEADER_END = '\nOutput:\n';
 
-export function parseModelCall(payload: JsonObject): TranscriptEvent[] {
+export function parseModelCall(payload: JsonObject, directory: string): TranscriptEvent[] {
   const name = readString(payload.name);
   const callId = readString(payload.call_id);
   const input = readString(payload.input);
@@ -39,8 +39,13 @@ export function parseModelCall(payload: JsonObject): TranscriptEvent[] {
   const toolName = isScript ? (SCRIPT_TOOL_CALL.exec(input)?.[1] ?? 'Script') : name;
   if (HIDDEN_TOOL_NAMES.includes(toolName)) return [];
   const call = isScript
-    ? describeScript(toolName, input)
-    : describeCall(toolName, readObject(parseJson(readString(payload.arguments))), input);
+    ? describeScript(toolName, input, directory)
+    : describeCall(
+        toolName,
+        readObject(parseJson(readString(payload.arguments))),
+        input,
+        directory,
+      );
   return [{ type: 'toolCall', callId, call, isScript }];
 }
 
@@ -49,14 +54,19 @@ export function parseCallOutput(payload: JsonObject): TranscriptEvent {
   return { type: 'toolResult', callId: readString(payload.call_id), result };
 }
 
-function describeCall(name: string, toolArguments: JsonObject, input: string): ToolCall {
+function describeCall(
+  name: string,
+  toolArguments: JsonObject,
+  input: string,
+  directory: string,
+): ToolCall {
   switch (name) {
     case 'exec_command':
     case 'shell':
     case 'shell_command':
       return describeCommand(readCommand(toolArguments.cmd ?? toolArguments.command));
     case 'apply_patch':
-      return describePatch(input || readString(toolArguments.input));
+      return describePatch(input || readString(toolArguments.input), directory);
     case 'update_plan':
       return describeTaskList(
         readObjects(toolArguments.plan).map(({ step, status }) => ({
@@ -80,22 +90,22 @@ function describeCall(name: string, toolArguments: JsonObject, input: string): T
  * The default model calls tools from JavaScript. A denied edit leaves no other record, so the
  * script's first call is described where its argument is a string literal.
  */
-function describeScript(toolName: string, script: string): ToolCall {
+function describeScript(toolName: string, script: string, directory: string): ToolCall {
   const command = toolName === 'exec_command' && parseJson(SCRIPT_COMMAND.exec(script)?.[1] ?? '');
   if (typeof command === 'string') return describeCommand(command);
   const patch = toolName === 'apply_patch' && parseJson(SCRIPT_PATCH.exec(script)?.[0] ?? '');
-  if (typeof patch === 'string') return describePatch(patch);
+  if (typeof patch === 'string') return describePatch(patch, directory);
   return { ...describeGenericCall(toolName, {}), input: script };
 }
 
-function describePatch(patch: string): ToolCall {
+function describePatch(patch: string, directory: string): ToolCall {
   const edits: FileEdit[] = [];
   for (const line of splitLines(patch)) {
     const [, operation, path] = PATCH_FILE_HEADER.exec(line) ?? [];
     if (operation && path) edits.push({ path, operation: operation.toLowerCase(), lines: [] });
     else if (!line.startsWith('***')) edits.at(-1)?.lines.push(line);
   }
-  return describeFileEdits(edits);
+  return describeFileEdits(edits, directory);
 }
 
 function parseOutputText(text: string): ToolResult {

@@ -33,7 +33,8 @@ export function readCommand(command: unknown): string {
   return words.length === 3 && /^-l?c$/.test(option) ? script : words.join(' ');
 }
 
-export function describeFileEdits(edits: FileEdit[]): ToolCall {
+export function describeFileEdits(fileEdits: FileEdit[], directory: string): ToolCall {
+  const edits = fileEdits.map((edit) => ({ ...edit, path: getRelativePath(edit.path, directory) }));
   const [firstEdit] = edits;
   if (firstEdit && edits.length === 1) {
     const { operation, path, lines } = firstEdit;
@@ -50,7 +51,11 @@ export function parseCommandRun(callId: string, run: JsonObject): TranscriptEven
   return { type: 'toolRun', callId, call, result: { status: readStatus(run), output } };
 }
 
-export function parseFileChange(callId: string, item: JsonObject): TranscriptEvent {
+export function parseFileChange(
+  callId: string,
+  item: JsonObject,
+  defaultDirectory: string,
+): TranscriptEvent {
   const directory = readString(readObject(item.environment_cwd).path).replace(/^file:\/\//, '');
   const edits = Object.entries(readObject(item.changes)).map(([path, value]) => {
     const change = readObject(value);
@@ -58,10 +63,15 @@ export function parseFileChange(callId: string, item: JsonObject): TranscriptEve
     const lines = change.unified_diff
       ? splitLines(readString(change.unified_diff))
       : prefixLines(operation === 'delete' ? '-' : '+', readString(change.content));
-    return { path: getRelativePath(path, directory), operation, lines };
+    return { path, operation, lines };
   });
   const result = { status: readStatus(item), output: cleanOutput(readString(item.stderr)) };
-  return { type: 'toolRun', callId, call: describeFileEdits(edits), result };
+  return {
+    type: 'toolRun',
+    callId,
+    call: describeFileEdits(edits, directory || defaultDirectory),
+    result,
+  };
 }
 
 export function parseMcpRun(callId: string, item: JsonObject): TranscriptEvent {

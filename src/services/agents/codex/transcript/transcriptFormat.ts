@@ -54,15 +54,15 @@ export const codexTranscriptFormat: TranscriptFormat = {
   parseRecord,
 };
 
-function parseRecord(record: JsonObject): TranscriptEvent[] {
+function parseRecord(record: JsonObject, directory: string): TranscriptEvent[] {
   const payload = readObject(record.payload);
-  if (record.type === 'event_msg') return parseEvent(payload);
+  if (record.type === 'event_msg') return parseEvent(payload, directory);
   if (record.type !== 'response_item') return [];
   // A response item of type `message` repeats an event or holds instructions.
   switch (payload.type) {
     case 'function_call':
     case 'custom_tool_call':
-      return parseModelCall(payload);
+      return parseModelCall(payload, directory);
     case 'function_call_output':
     case 'custom_tool_call_output':
       return [parseCallOutput(payload)];
@@ -71,10 +71,10 @@ function parseRecord(record: JsonObject): TranscriptEvent[] {
   }
 }
 
-function parseEvent(event: JsonObject): TranscriptEvent[] {
+function parseEvent(event: JsonObject, directory: string): TranscriptEvent[] {
   switch (event.type) {
     case 'item_completed':
-      return parseItem(readObject(event.item));
+      return parseItem(readObject(event.item), directory);
     case 'user_message': {
       const imageCount = readArray(event.images).length + readArray(event.local_images).length;
       return parseUserText(readString(event.message), imageCount);
@@ -98,7 +98,7 @@ function parseEvent(event: JsonObject): TranscriptEvent[] {
   }
 }
 
-function parseItem(item: JsonObject): TranscriptEvent[] {
+function parseItem(item: JsonObject, directory: string): TranscriptEvent[] {
   const callId = readString(item.id);
   switch (item.type) {
     case 'UserMessage': {
@@ -112,7 +112,7 @@ function parseItem(item: JsonObject): TranscriptEvent[] {
     case 'CommandExecution':
       return [parseCommandRun(callId, item)];
     case 'FileChange':
-      return [parseFileChange(callId, item)];
+      return [parseFileChange(callId, item, directory)];
     case 'McpToolCall':
       return [parseMcpRun(callId, item)];
     case 'WebSearch': {
