@@ -9,10 +9,7 @@ import { waitUntil } from '../../support/waitUntil';
 import { AGENT_LOCATION, createClosedPane, type ContractContext } from './ContractContext';
 import { waitForScreenText } from './TestHost';
 
-const INPUT_BOX_GUARD: WriteGuard = {
-  type: 'inputBox',
-  ...getAgentDefinition('claude-code').inputBoxGuard,
-};
+const INPUT_BOX_GUARD: WriteGuard = getAgentDefinition('claude-code').inputBoxGuard;
 const APPROVE_KEY: PaneInput = { type: 'key', key: '1' };
 
 export function describeWriteContract(getContext: () => ContractContext): void {

@@ -31,7 +31,8 @@ export class TmuxAttachment implements TerminalAttachment {
   private pendingLineCount = 0;
   private pendingInput: string[] = [];
   private mayBeInCopyMode = false;
-  private isProcessing = false;
+  /** Starts true: until tmux draws, the PTY is in line mode and would alter or discard input. */
+  private isBusy = true;
   private isClosed = false;
 
   private constructor(
@@ -47,23 +48,30 @@ export class TmuxAttachment implements TerminalAttachment {
     const { client, paneId, sessionName } = target;
     assertPaneId(paneId);
     const command = client.createCommand(ATTACH_SCRIPT, [paneId, sessionName]);
+    let handleOutput: () => void;
+    const firstOutput = new Promise<void>((resolve) => (handleOutput = resolve));
     const channel = await client.transport.openShell(command, size, {
-      onData: (bytes) => listener.onData(bytes),
+      onData(bytes) {
+        handleOutput();
+        listener.onData(bytes);
+      },
       onClose: (exitCode) => listener.onEnd(getEndReason(exitCode)),
     });
-    return new TmuxAttachment(target, channel);
+    const attachment = new TmuxAttachment(target, channel);
+    void firstOutput.then(() => attachment.drainQueue());
+    return attachment;
   }
 
   write(data: string): void {
     this.pendingLineCount = 0;
     this.pendingInput.push(data);
-    void this.processPending();
+    if (!this.isBusy) void this.drainQueue();
   }
 
   // A property, so that a caller can test for it and keep it apart from the attachment.
   readonly scroll = (lineCount: number): void => {
     this.pendingLineCount += lineCount;
-    void this.processPending();
+    if (!this.isBusy) void this.drainQueue();
   };
 
   resize(size: TerminalSize): void {
@@ -83,9 +91,8 @@ export class TmuxAttachment implements TerminalAttachment {
     this.channel.close();
   }
 
-  private async processPending(): Promise<void> {
-    if (this.isProcessing) return;
-    this.isProcessing = true;
+  private async drainQueue(): Promise<void> {
+    this.isBusy = true;
     while (!this.isClosed) {
       const hasInput = this.pendingInput.length > 0;
       if (hasInput && this.mayBeInCopyMode) await this.leaveCopyMode();
@@ -93,7 +100,7 @@ export class TmuxAttachment implements TerminalAttachment {
       else if (Math.abs(this.pendingLineCount) >= 1) await this.sendScroll();
       else break;
     }
-    this.isProcessing = false;
+    this.isBusy = false;
   }
 
   // A failure of either command loses only a scroll; a lost connection or pane ends the channel.

@@ -105,7 +105,7 @@ export function createTmuxMultiplexer(options: MultiplexerOptions): Multiplexer 
     async createPane(paneId, startDirectory = '') {
       return parseNewPaneId(await client.runPaneScript(CREATE_PANE_SCRIPT, paneId, startDirectory));
     },
-    canCreateSession: () => true,
+    canCreateSession: ({ problems }) => problems.every(({ code }) => code !== 'unsupportedVersion'),
     async createSession(startDirectory = '') {
       return parseNewPaneId(await client.runScript(CREATE_SESSION_SCRIPT, [startDirectory]));
     },

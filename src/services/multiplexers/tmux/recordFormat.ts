@@ -2,6 +2,7 @@
  * The host prints a snapshot as records, one per line, with tab-separated fields. The first two
  * fields are the record's kind and its key:
  *
+ *     version  tmux         VERSION, before any pane
  *     server   default      SERVER_ID     HOME_DIRECTORY
  *     pane     KEY          the values of PANE_FORMATS, in order
  *     process  PANE_ID:PID  COMMAND_LINE  CLAUDE_CODE_STATE_JSON

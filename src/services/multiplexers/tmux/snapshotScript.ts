@@ -21,7 +21,8 @@ export function formatForegroundCondition(stateExpression: string): string {
 // Names and paths can hold tabs and line feeds, so tmux separates fields and rows with the nonce.
 const LIST_PANES_FUNCTION = `
 list_panes() {
-  "$tmux" -u list-panes -a -F "${PANE_RECORD_FORMAT}<$nonce:row>" ';' \\
+  "$tmux" -u display-message -p "version<$nonce>tmux<$nonce>#{version}<$nonce:row>" ';' \\
+    list-panes -a -F "${PANE_RECORD_FORMAT}<$nonce:row>" ';' \\
     display-message -p "server<$nonce>default<$nonce>#{pid}-#{start_time}<$nonce:row>" 2>&1 |
     awk -v nonce="$nonce" '
       { is_complete = sub("<" nonce ":row>$", ""); row = row $0 }

@@ -44,6 +44,7 @@ END
  *   only after the client has selected a different pane once, hence `.+`.
  * - The watchdog ends the session when the pane is closed, is deselected, or is left only in private
  *   sessions. The terminal would otherwise show a neighbouring pane or keep a closed window alive.
+ *   It unzooms such a window first, because the tmux 3.4 server crashes on destroying a zoomed one.
  * - The client draws on standard input's terminal. Its exit message is discarded, since writing it
  *   would block after a lost link.
  */
@@ -54,7 +55,7 @@ tmux=$1 pane_id=$2 session_name=$3
 ${GET_PANE_STATE_FUNCTION}
 ${RESTORE_LAYOUT_FUNCTION}
 clean_up() {
-  trap '' HUP TERM
+  trap '' HUP INT TERM
   kill "$watchdog_pid"
   "$tmux" kill-session -t "=$session_name"
   "$tmux" copy-mode -q -t "$pane_id"
@@ -64,11 +65,13 @@ window_id=$("$tmux" display-message -p -t "$pane_id" '#{window_id}' 2>/dev/null)
 [ -n "$window_id" ] || exit ${PANE_CLOSED_EXIT_CODE}
 while sleep ${WATCHDOG_INTERVAL_SECONDS}; do
   state=$(get_pane_state has-session -t "=$session_name" ';') || continue
-  case $state in 1*) ;; *) "$tmux" kill-session -t "=$session_name" ;; esac
+  case $state in 1*) continue ;; esac
+  [ -n "$state" ] || "$tmux" if-shell -F -t "$pane_id" '#{window_zoomed_flag}' "resize-pane -Z -t $pane_id"
+  "$tmux" kill-session -t "=$session_name"
 done </dev/null >/dev/null 2>&1 &
 watchdog_pid=$!
 trap 'clean_up </dev/null >/dev/null 2>&1' EXIT
-trap exit HUP TERM
+trap exit HUP INT TERM
 
 "$tmux" -u set-option -woqF -t "$window_id" @beckon_layout \\
   '#{pane_id} #{window_zoomed_flag} #{window_panes} #{window_layout}' ';' \\
