@@ -52,7 +52,7 @@ export function HostEditorScreen({ route }: StackScreenProps<'HostEditor'>) {
         control={control}
         name="name"
         label="Name"
-        placeholder="Workstation"
+        placeholder="e.g. Workstation"
         autoCapitalize="sentences"
         returnKeyType="next"
         submitBehavior="submit"
@@ -63,7 +63,6 @@ export function HostEditorScreen({ route }: StackScreenProps<'HostEditor'>) {
         control={control}
         name="username"
         label="Username"
-        placeholder="dev"
         keyboardType="ascii-capable"
         returnKeyType="next"
         submitBehavior="submit"

@@ -16,7 +16,7 @@ import { useConfirm } from '../hooks/useConfirm';
 import { useStores } from '../hooks/useStores';
 import { selectHostsUsingKey } from '../store/keyStore';
 import { sizes, spacing } from '../theme';
-import type { SshKey } from '../types/host';
+import type { Host, SshKey } from '../types/host';
 
 export function KeysScreen() {
   const navigation = useNavigation();
@@ -27,12 +27,13 @@ export function KeysScreen() {
   const [isGenerating, setIsGenerating] = useState(false);
   const [keyInUse, setKeyInUse] = useState<SshKey>();
 
-  function listHostNames(key: SshKey): string[] {
-    return selectHostsUsingKey(hosts, key.id).map((host) => host.name);
+  function editHost(host: Host) {
+    setKeyInUse(undefined);
+    navigation.navigate('HostEditor', { hostId: host.id });
   }
 
   async function deleteKey(key: SshKey) {
-    if (listHostNames(key).length > 0) return setKeyInUse(key);
+    if (selectHostsUsingKey(hosts, key.id).length > 0) return setKeyInUse(key);
     const isConfirmed = await confirm({
       title: `Delete ${key.name}?`,
       message: 'Its private key is removed from this device. This cannot be undone.',
@@ -76,7 +77,7 @@ export function KeysScreen() {
             <KeyCard
               key={key.id}
               sshKey={key}
-              hostNames={listHostNames(key)}
+              hostNames={selectHostsUsingKey(hosts, key.id).map((host) => host.name)}
               onDelete={() => deleteKey(key).catch(showStorageError)}
             />
           ))}
@@ -86,7 +87,8 @@ export function KeysScreen() {
       {keyInUse && (
         <KeyInUseDialog
           keyName={keyInUse.name}
-          hostNames={listHostNames(keyInUse)}
+          hosts={selectHostsUsingKey(hosts, keyInUse.id)}
+          onEditHost={editHost}
           onClose={() => setKeyInUse(undefined)}
         />
       )}

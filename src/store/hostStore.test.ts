@@ -1,4 +1,5 @@
 import {
+  addTrustedHost,
   createKnownHostKey,
   createStoreFixture,
   KEY_MATERIAL,
@@ -7,10 +8,8 @@ import {
 
 async function createFixture() {
   const fixture = await createStoreFixture();
-  const actions = fixture.hostStore.getState();
-  const host = await actions.saveHost(PASSWORD_HOST);
-  await actions.setKnownHostKey(createKnownHostKey(host.id));
-  return { ...fixture, actions, host };
+  const host = await addTrustedHost(fixture);
+  return { ...fixture, actions: fixture.hostStore.getState(), host };
 }
 
 describe('saving', () => {

@@ -6,3 +6,16 @@ jest.mock(
   () =>
     jest.requireActual<{ default: unknown }>('react-native-safe-area-context/jest/mock').default,
 );
+
+// An animation that ends after unmounting starts the message's hide timer, which outlives the test.
+jest.mock('react-native-flash-message', () => {
+  const library = jest.requireActual<typeof import('react-native-flash-message')>(
+    'react-native-flash-message',
+  );
+  const showMessage: typeof library.showMessage = (options) =>
+    library.showMessage({ ...options, animated: false });
+  return { ...library, __esModule: true, showMessage };
+});
+
+// The test renderer has no native views, and the sheet warns when its scroll view has no handle.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));

@@ -1,6 +1,6 @@
 import { createUuid } from '../../dev/fakes/createUuid';
 import { FakeStorage } from '../../dev/fakes/FakeStorage';
-import { createPersistedStores } from '../../src/store/createPersistedStores';
+import { createPersistedStores, type PersistedStores } from '../../src/store/createPersistedStores';
 import type { StoreDependencies } from '../../src/store/persistence/StoreDependencies';
 import type { KnownHostKey } from '../../src/types/host';
 import type { HostInput } from '../../src/types/hostInput';
@@ -44,4 +44,10 @@ export async function createStoreFixture() {
   };
   const reopenStores = () => openStores(dependencies);
   return { ...dependencies, ...(await reopenStores()), reopenStores };
+}
+
+export async function addTrustedHost({ hostStore }: PersistedStores) {
+  const host = await hostStore.getState().saveHost(PASSWORD_HOST);
+  await hostStore.getState().setKnownHostKey(createKnownHostKey(host.id));
+  return host;
 }

@@ -34,7 +34,7 @@ export function AddressFields({ form }: { form: HostForm }) {
           control={control}
           name="hostname"
           label="Hostname"
-          placeholder="studio.local"
+          placeholder="e.g. studio.local"
           keyboardType="url"
           returnKeyType="next"
           submitBehavior="submit"

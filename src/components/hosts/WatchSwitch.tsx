@@ -10,7 +10,7 @@ export function WatchSwitch({ isWatched, onChange }: WatchSwitchProps) {
     <SwitchRow
       icon="eye"
       label="Watch from Hosts"
-      detail="Stay connected while Beckon is open, and list the agents that need you"
+      detail="Stay connected while Beckon is open, to show who needs you"
       isOn={isWatched}
       onChange={onChange}
     />

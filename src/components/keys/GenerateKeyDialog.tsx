@@ -61,7 +61,7 @@ function KeyNameForm({ onSubmit, onCancel }: KeyNameFormProps) {
         control={control}
         name="name"
         label="Key name"
-        placeholder="phone"
+        placeholder="e.g. phone"
         autoFocus
         returnKeyType="done"
         onSubmitEditing={isSubmitting ? undefined : () => submitForm()}
