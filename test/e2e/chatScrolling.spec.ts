@@ -93,6 +93,12 @@ test('a chat that ends with a tall message opens at its bottom', async ({ page }
   await expectAtBottom(page);
 });
 
+test('expanding the last tool row brings its output into view', async ({ page }) => {
+  await getButton(page, 'make, Done').tap();
+
+  await expect(getText(page, 'built')).toBeInViewport();
+});
+
 test('a growing composer keeps the chat at its bottom', async ({ page }) => {
   await page.getByRole('textbox', { name: 'Message' }).fill('line\n'.repeat(8));
 

@@ -24,7 +24,7 @@ interface TimelineCellProps extends OutgoingActions {
 export const TimelineCell = memo(function TimelineCell(props: TimelineCellProps) {
   const { row } = props;
   return (
-    <View style={styles.cell}>
+    <View style={row.type === 'end' ? styles.end : styles.cell}>
       {row.type === 'message' && row.timeLabel !== undefined && (
         <Text variant="footnote" style={styles.timeLabel}>
           {row.timeLabel}
@@ -51,6 +51,8 @@ function RowContent({ row, agentStatus, isExpanded, onToggleRow, ...actions }: T
           </ScrollView>
         </Card>
       );
+    case 'end':
+      return null;
     case 'working':
       return <WorkingIndicator agentName={row.agentName} />;
     case 'queued':
@@ -73,6 +75,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingBottom: spacing.sm,
   },
+  end: { height: 1 },
   timeLabel: { paddingVertical: spacing.sm, textAlign: 'center' },
   capture: { padding: spacing.md },
   queuedLabel: { alignSelf: 'flex-end', marginTop: spacing.xs },

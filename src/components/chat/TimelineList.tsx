@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useChatScroll } from '../../hooks/useChatScroll';
 import { colors, sizes, spacing } from '../../theme';
@@ -14,6 +14,9 @@ import type { TimelineRow } from './timelineRows';
 
 /** Fewer rows may not fill the screen. */
 const MIN_ROW_COUNT = 15;
+const RECENT_ROW_COUNT = 3;
+/** FlashList opens at the top of its last row, which is the bottom only if that row is small. */
+const END_ROW: TimelineRow = { type: 'end', key: 'end' };
 const POSITION_OPTIONS = { startRenderingFromBottom: true };
 
 interface TimelineListProps extends OutgoingActions {
@@ -35,7 +38,7 @@ export function TimelineList({
 
   const toggleRow = useCallback(
     (key: string) => {
-      holdPosition();
+      if (!isRecentToolRow(listRef.current?.props.data ?? [], key)) holdPosition();
       setExpandedKeys((keys) =>
         keys.includes(key) ? keys.filter((other) => other !== key) : [...keys, key],
       );
@@ -60,7 +63,7 @@ export function TimelineList({
         {...scrollProps}
         ref={listRef}
         testID="chat-timeline"
-        data={rows}
+        data={[...rows, END_ROW]}
         keyExtractor={getRowKey}
         getItemType={getRowType}
         renderItem={({ item }) => (
@@ -77,7 +80,7 @@ export function TimelineList({
         maintainVisibleContentPosition={POSITION_OPTIONS}
         onStartReached={shouldLoadAtStart ? onLoadOlderMessages : undefined}
         onStartReachedThreshold={1}
-        keyboardDismissMode="on-drag"
+        onScrollBeginDrag={() => Keyboard.dismiss()}
         keyboardShouldPersistTaps="handled"
         indicatorStyle="white"
       />
@@ -92,6 +95,12 @@ export function TimelineList({
       )}
     </View>
   );
+}
+
+/** The output of such a row would open below the screen if the list stayed where it is. */
+function isRecentToolRow(rows: readonly TimelineRow[], key: string): boolean {
+  const row = rows.slice(-RECENT_ROW_COUNT).find((other) => other.key === key);
+  return row?.type === 'message' && row.message.role === 'tool' && row.message.category !== 'plan';
 }
 
 function getRowKey(row: TimelineRow): string {

@@ -11,6 +11,7 @@ export type TimelineRow = { key: string } & (
   | { type: 'working'; agentName: string }
   | { type: 'queued'; message: UserMessage }
   | { type: 'outgoing'; message: OutgoingMessage }
+  | { type: 'end' }
 );
 
 /** Returns the rows for what the host holds, less a question that the open prompt already shows. */

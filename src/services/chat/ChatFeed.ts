@@ -156,6 +156,11 @@ function getSessionKey({ pane, snapshot }: PaneTarget): string {
   return JSON.stringify([agent, snapshot.agentSessionId, sessionName]);
 }
 
+/** Drops the blank rows with which an agent pushes its input box to the bottom of the pane. */
 function getLastLines(screenText: string): string {
-  return screenText.trimEnd().split('\n').slice(-HISTORY_LINE_COUNT).join('\n');
+  const lines = screenText.trimEnd().split('\n').slice(-HISTORY_LINE_COUNT);
+  return lines
+    .map((line) => line.trimEnd())
+    .join('\n')
+    .replace(/\n{3,}/g, '\n\n');
 }

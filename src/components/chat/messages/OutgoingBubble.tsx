@@ -137,6 +137,8 @@ const styles = StyleSheet.create({
     width: THUMBNAIL_SIZE,
     height: THUMBNAIL_SIZE,
     borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
     backgroundColor: colors.raised,
   },
   progressTrack: {

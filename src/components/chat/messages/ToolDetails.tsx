@@ -23,7 +23,14 @@ export function ToolDetails({ message }: { message: ToolMessage }) {
   const hasResult = output !== undefined || (diff !== undefined && status === 'succeeded');
   return (
     <View style={styles.details}>
-      <BoundedBlock text={category === 'command' ? `$ ${input}` : (input ?? text)} />
+      {input === undefined ? (
+        // The row can cut off a long path.
+        <Text variant="codeCaption" selectable style={styles.note}>
+          {text}
+        </Text>
+      ) : (
+        <BoundedBlock text={category === 'command' ? `$ ${input}` : input} />
+      )}
       {diff && <DiffView text={diff.text} />}
       {output !== undefined && <BoundedBlock text={output} />}
       {!hasResult && (
