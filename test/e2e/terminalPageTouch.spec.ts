@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 
+import { dragTouch } from './support/touch';
 import { StandalonePage } from './terminal/StandalonePage';
 import type { TerminalDriver } from './terminal/TerminalDriver';
 
@@ -15,13 +16,6 @@ test.beforeEach(async ({ page }) => {
 
 function getSelectedText(): string | undefined {
   return terminal.listMessages('selectionChanged').at(-1)?.text;
-}
-
-async function selectFirstWord(rowText: string): Promise<void> {
-  await expect(driver.screen).toContainText(rowText);
-  await driver.hold(await driver.getRowStart(rowText), () =>
-    expect.poll(getSelectedText).toBeTruthy(),
-  );
 }
 
 test.describe('dragging', () => {
@@ -59,7 +53,7 @@ test('a tap clicks only once the keyboard is open', async ({ page }) => {
   await driver.showKeyboard();
   await page.keyboard.type('x');
 
-  await driver.tapScreen();
+  await driver.surface.tap();
 
   await expect.poll(() => terminal.getInput()).toMatch(/^x\x1b\[<0;\d+;\d+M\x1b\[<0;\d+;\d+m$/);
 });
@@ -75,27 +69,26 @@ test.describe('selecting', () => {
     const path = `/srv/${'日本語/'.repeat(20)}index.ts`;
     await terminal.write(`${path} changed`);
 
-    await selectFirstWord('/srv/');
+    await driver.selectFirstWord('/srv/');
 
-    expect(getSelectedText()).toBe(path);
+    await expect.poll(getSelectedText).toBe(path);
   });
 
   test('a handle extends the selection', async () => {
     await terminal.write('alpha beta\r\ngamma delta');
-    await selectFirstWord('alpha');
-    const start = await driver.getCenter(driver.selectionHandles.last());
-    const rowHeight = (await driver.getRowStart('gamma')).y - (await driver.getRowStart('alpha')).y;
+    await driver.selectFirstWord('alpha');
+    const { height } = await driver.getRowBox('gamma');
 
-    await driver.drag({ start, end: { x: start.x, y: start.y + rowHeight } });
+    await dragTouch(driver.selectionHandles.last(), { y: height });
 
     await expect.poll(getSelectedText).toBe('alpha beta\ngamma');
   });
 
   test('a tap clears the selection', async () => {
     await terminal.write('alpha beta');
-    await selectFirstWord('alpha');
+    await driver.selectFirstWord('alpha');
 
-    await driver.tapScreen();
+    await driver.surface.tap();
 
     await expect.poll(getSelectedText).toBe('');
   });

@@ -6,15 +6,13 @@ import {
   type Page,
 } from '@playwright/test';
 
-interface Point {
-  x: number;
-  y: number;
-}
+import { dragTouch, startTouch } from '../support/touch';
 
-const DRAG_STEP_COUNT = 10;
+const PINCH_RADIUS = 60;
 
 /** Operates the terminal page with the touch and input method events that a phone produces. */
 export class TerminalDriver {
+  readonly surface: Locator;
   readonly screen: Locator;
   readonly input: Locator;
   readonly selectionHandles: Locator;
@@ -24,6 +22,7 @@ export class TerminalDriver {
     root: Page | FrameLocator,
     private readonly devTools: CDPSession,
   ) {
+    this.surface = root.locator('.surface');
     this.screen = root.locator('.xterm-rows');
     this.input = root.locator('.hidden-input');
     this.selectionHandles = root.locator('.selection-handle');
@@ -34,64 +33,47 @@ export class TerminalDriver {
     return new TerminalDriver(page, root, await page.context().newCDPSession(page));
   }
 
-  async getCenter(locator: Locator): Promise<Point> {
-    const box = await locator.boundingBox();
-    if (!box) throw new Error(`${locator} is not visible`);
-    return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
-  }
-
-  /** Returns the middle of the first cell of the row that contains `text`. */
-  async getRowStart(text: string): Promise<Point> {
-    const row = this.screen.locator('> div', { hasText: text });
-    const box = await row.boundingBox();
-    if (!box) throw new Error(`No row contains ${text}`);
-    return { x: box.x + 4, y: box.y + box.height / 2 };
-  }
-
-  async tapScreen(): Promise<void> {
-    const { x, y } = await this.getCenter(this.screen);
-    await this.page.touchscreen.tap(x, y);
+  async getRowBox(text: string) {
+    const box = await this.screen.locator('> div', { hasText: text }).boundingBox();
+    if (!box) throw new Error(`No visible row contains ${text}`);
+    return box;
   }
 
   async showKeyboard(): Promise<void> {
-    await this.tapScreen();
+    await this.surface.tap();
     await expect(this.input).toBeFocused();
   }
 
-  /** Keeps a finger on `point` until `whileHeld` resolves. */
-  async hold(point: Point, whileHeld: () => Promise<unknown>): Promise<void> {
-    await this.touch('touchStart', [point]);
-    await whileHeld();
-    await this.touch('touchEnd', []);
+  /** Types `commandLine` and Enter. */
+  async runCommand(commandLine: string): Promise<void> {
+    await this.commit(commandLine);
+    await this.page.keyboard.press('Enter');
   }
 
-  /** Moves one finger from each `start` to its `end`. A cancelled touch starts no fling. */
-  async drag(...paths: { start: Point; end: Point }[]): Promise<void> {
-    for (let index = 0; index <= DRAG_STEP_COUNT; index++) {
-      const fraction = index / DRAG_STEP_COUNT;
-      const points = paths.map(({ start, end }) => ({
-        x: start.x + (end.x - start.x) * fraction,
-        y: start.y + (end.y - start.y) * fraction,
-      }));
-      await this.touch(index === 0 ? 'touchStart' : 'touchMove', points);
-    }
-    await this.touch('touchCancel', []);
+  /** Holds a finger on the first cell of the row that contains `rowText`. */
+  async selectFirstWord(rowText: string): Promise<void> {
+    const { x, y, height } = await this.getRowBox(rowText);
+    const touch = await startTouch(this.page, [{ x: x + 4, y: y + height / 2 }]);
+    await expect(this.selectionHandles.last()).toBeVisible();
+    await touch.end();
   }
 
   /** A positive `distance` moves the finger down, which scrolls into history. */
   async dragVertically(distance: number): Promise<void> {
-    const start = await this.getCenter(this.screen);
-    await this.drag({ start, end: { x: start.x, y: start.y + distance } });
+    await dragTouch(this.surface, { y: distance });
   }
 
   async pinch(scale: number): Promise<void> {
-    const { x, y } = await this.getCenter(this.screen);
-    await this.drag(
-      ...[-60, 60].map((offset) => ({
-        start: { x: x + offset, y },
-        end: { x: x + offset * scale, y },
-      })),
-    );
+    const box = await this.surface.boundingBox();
+    if (!box) throw new Error('The terminal is not visible');
+    const getFingers = (radius: number) =>
+      [-radius, radius].map((offset) => ({
+        x: box.x + box.width / 2 + offset,
+        y: box.y + box.height / 2,
+      }));
+    const touch = await startTouch(this.page, getFingers(PINCH_RADIUS));
+    await touch.move(getFingers(PINCH_RADIUS * scale));
+    await touch.end();
   }
 
   /** Shows each of `texts` in turn as the word being composed, as an Android keyboard does. */
@@ -107,12 +89,5 @@ export class TerminalDriver {
   /** Replaces the word being composed with `text`, and ends the composition. */
   async commit(text: string): Promise<void> {
     await this.devTools.send('Input.insertText', { text });
-  }
-
-  private async touch(
-    type: 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel',
-    touchPoints: Point[],
-  ): Promise<void> {
-    await this.devTools.send('Input.dispatchTouchEvent', { type, touchPoints });
   }
 }

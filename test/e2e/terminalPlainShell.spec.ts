@@ -1,0 +1,58 @@
+import { symlink, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { findProgram } from '../../dev/sshd/programs';
+import { startSshdFixture } from '../../dev/sshd/startSshdFixture';
+import { test as baseTest, expect } from './support/fixtures';
+import { getButton, getRow, getText } from './support/locators';
+import { REAL_HOST_NAME } from './support/saveRealHost';
+import { HostTerminal } from './terminal/HostTerminal';
+
+const INSTALLED_PROGRAMS = ['sh', 'env', 'id', 'sed', 'sleep', 'yes'];
+
+const test = baseTest.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
+  sshd: async ({}, provide) => {
+    const sshd = await startSshdFixture({ loginShell: 'bash', pathDirectories: [] });
+    for (const name of INSTALLED_PROGRAMS) {
+      await symlink(findProgram(name), path.join(sshd.binDirectory, name));
+    }
+    // The system's profile would put tmux back on the PATH.
+    await writeFile(path.join(sshd.homeDirectory, '.bash_profile'), `PATH=${sshd.binDirectory}\n`);
+    await provide(sshd);
+    await sshd.stop();
+  },
+});
+
+let terminal: HostTerminal;
+
+test.beforeEach(async ({ page, sshd, openRealHost }) => {
+  await openRealHost({ startDir: sshd.binDirectory });
+  await getRow(page, REAL_HOST_NAME).tap();
+  await getButton(page, 'Open a shell').tap();
+  terminal = await HostTerminal.waitForPrompt(page, sshd);
+});
+
+test('a host without a multiplexer gets a shell in its startup directory', async ({ sshd }) => {
+  expect(await terminal.readOutput('pwd')).toBe(sshd.binDirectory);
+});
+
+test('Ctrl-C ends a flood that no multiplexer thins out', async ({ page }) => {
+  await terminal.driver.runCommand('yes flood');
+  await expect(terminal.driver.screen).toContainText('floodflood');
+
+  await page.keyboard.press('Control+c');
+
+  await expect(terminal.driver.screen).toContainText(/[$#]\s*$/);
+});
+
+test('a shell that exited can be started again', async ({ page, sshd }) => {
+  await terminal.driver.runCommand('exit');
+  await expect(getText(page, 'The shell ended')).toBeVisible();
+
+  await getButton(page, 'Start a new shell').tap();
+
+  await expect(terminal.driver.screen).not.toContainText('exit');
+  terminal = await HostTerminal.waitForPrompt(page, sshd);
+  expect(await terminal.readOutput('echo again')).toBe('again');
+});
