@@ -4,6 +4,7 @@ import type { AgentEvent } from '../agents/agentTypes';
 import { createSessionFile } from '../agents/claudeCode/createSessionFile';
 import { encodeKey, PASTE_END, PASTE_START } from '../agents/InputDecoder';
 import type { SimulatedAgent } from '../agents/SimulatedAgent';
+import { wrapText } from '../agents/textLayout';
 import { ListenerSet } from '../fakes/ListenerSet';
 import { createDemoAgent } from './createDemoAgent';
 import type { DemoHost } from './DemoHost';
@@ -18,7 +19,7 @@ export class DemoPane {
   /** Unique on the host. */
   readonly number: number;
   readonly processId: number;
-  readonly otherAgent: PaneSpec['otherAgent'];
+  otherAgent: PaneSpec['otherAgent'];
   /** Undefined while the shell is in the foreground. */
   agent?: SimulatedAgent;
   label?: string;
@@ -79,6 +80,7 @@ export class DemoPane {
 
   /** Returns the history followed by the visible rows. */
   render(): string[] {
+    if (this.otherAgent) return wrapText(this.otherAgent.screenText, this.size.columnCount);
     return (this.agent ?? this.shell).render(this.size);
   }
 
@@ -91,7 +93,8 @@ export class DemoPane {
   write(data: string): void {
     this.receivedText += data;
     this.scrollOffset = 0;
-    (this.agent ?? this.shell).write(data);
+    if (this.otherAgent) this.otherAgent = undefined;
+    else (this.agent ?? this.shell).write(data);
     this.changeListeners.emit();
   }
 

@@ -21,8 +21,8 @@ export interface PaneSpec {
   directory?: string;
   label?: string;
   agent?: AgentSpec;
-  /** An agent that herdr reports and the app has no parser for. The pane runs the shell. */
-  otherAgent?: { name: string; status: Exclude<AgentStatus, 'exited'> };
+  /** An agent that herdr reports and the app has no parser for. It exits on any input. */
+  otherAgent?: { name: string; status: Exclude<AgentStatus, 'exited'>; screenText: string };
   /** Command lines that the pane's shell has already run. */
   shellHistory?: string[];
 }

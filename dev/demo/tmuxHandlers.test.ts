@@ -1,33 +1,23 @@
-import { detectMultiplexers } from '../../src/services/multiplexers/detectMultiplexers';
 import { normalizeScreen } from '../../src/services/multiplexers/screenGuard';
 import type { WriteStep } from '../../src/types/paneWrite';
+import { connectToWorkstation } from '../../test/support/connectToWorkstation';
 import { waitUntil } from '../../test/support/waitUntil';
-import { FakeSshTransport } from '../fakes/FakeSshTransport';
-import { WORKSTATION } from '../scenarios/hosts/workstation';
-import { createDemoHost } from './createDemoHost';
-import { ManualScheduler } from './DemoScheduler';
 import { formatPaneId } from './tmuxRecords';
 
 const FIRST_TOKENS = { expectedToken: '', newToken: 'first' };
 
-async function connectToWorkstation() {
-  const scheduler = new ManualScheduler();
-  const host = createDemoHost({ ...WORKSTATION, multiplexers: ['tmux'] }, scheduler);
-  const transport = new FakeSshTransport(() => host.sshHost);
-  await transport.connect({ hostname: host.hostname, port: 22, username: host.username });
-  await transport.authenticate({ type: 'password', password: 'any' });
-  const [tmux] = await detectMultiplexers(transport, 'device');
-  if (!tmux) throw new Error('tmux was not detected');
+async function createBlockedPane() {
+  const { host, scheduler, multiplexer: tmux } = await connectToWorkstation('tmux');
   const pane = host.getPane('Archive projects');
   const approval: WriteStep = {
     guard: { type: 'prompt', block: normalizeScreen(pane.capture()) },
     input: { type: 'key', key: '1' },
   };
-  return { host, scheduler, tmux, pane, paneId: formatPaneId(pane), approval };
+  return { scheduler, tmux, pane, paneId: formatPaneId(pane), approval };
 }
 
 test('an approved agent works until its scheduled reply', async () => {
-  const { scheduler, tmux, pane, paneId, approval } = await connectToWorkstation();
+  const { scheduler, tmux, pane, paneId, approval } = await createBlockedPane();
 
   await tmux.writeToPane(paneId, approval, FIRST_TOKENS);
   const statusAfterApproval = pane.agent?.getStatus();
@@ -37,7 +27,7 @@ test('an approved agent works until its scheduled reply', async () => {
 });
 
 test('refuses a key once another prompt is on screen', async () => {
-  const { tmux, pane, paneId, approval } = await connectToWorkstation();
+  const { tmux, pane, paneId, approval } = await createBlockedPane();
   pane.agent?.showPrompt({ type: 'command', command: 'npm run db:drop' });
 
   expect(await tmux.writeToPane(paneId, approval, FIRST_TOKENS)).toBe('screenChanged');
@@ -45,7 +35,7 @@ test('refuses a key once another prompt is on screen', async () => {
 });
 
 test('refuses a key with a stale reply token', async () => {
-  const { tmux, pane, paneId, approval } = await connectToWorkstation();
+  const { tmux, pane, paneId, approval } = await createBlockedPane();
   pane.replyToken = 'other';
 
   expect(await tmux.writeToPane(paneId, approval, FIRST_TOKENS)).toBe('conflict');
@@ -53,7 +43,7 @@ test('refuses a key with a stale reply token', async () => {
 });
 
 test('the watcher reports a closed pane without a request', async () => {
-  const { tmux, pane, paneId } = await connectToWorkstation();
+  const { tmux, pane, paneId } = await createBlockedPane();
   let paneIds: string[] = [];
   const watcher = await tmux.watchSnapshots({
     onSnapshot: ({ panes }) => (paneIds = panes.map(({ id }) => id)),
@@ -69,7 +59,7 @@ test('the watcher reports a closed pane without a request', async () => {
 });
 
 test('the shell of a new pane responds to typing', async () => {
-  const { tmux, paneId } = await connectToWorkstation();
+  const { tmux, paneId } = await createBlockedPane();
   const newPaneId = await tmux.createPane(paneId);
   const terminal = await tmux.attachTerminal(
     newPaneId,

@@ -34,7 +34,7 @@ function getPermissionLayout(call: ToolCall): PermissionLayout {
     case 'command': {
       const commandPrefix = call.command.split(/\s/).slice(0, 2).join(' ');
       const grantRows = [
-        createGrantRow(`Yes, and don’t ask again for: ${commandPrefix} *`),
+        createGrantRow(`Yes, and don’t ask again for: ${commandPrefix}`),
         createGrantRow(AUTO_MODE_LABEL, 'Auto'),
       ].slice(0, (call.optionCount ?? 3) - 2);
       return {

@@ -35,7 +35,6 @@ export const CHAT_STATES_HOST: ScenarioHost = {
       screen: { ...DOCS_AGENT, title: 'No transcript', hasNoFiles: true },
       empty: { agent: 'claude-code', title: 'Empty chat' },
       failed: { ...TAX_TEST_AGENT, title: 'Unreadable transcript', state: 'idle' },
-      exited: { ...TAX_TEST_AGENT, title: 'Exits', state: 'idle' },
       bypass: { ...TAX_TEST_AGENT, title: 'Bypass mode', mode: 'Bypass' },
       dialog: {
         ...TAX_TEST_AGENT,
@@ -47,10 +46,21 @@ export const CHAT_STATES_HOST: ScenarioHost = {
       },
     }),
     {
+      multiplexer: 'tmux',
+      location: ['chats', 'exited'],
+      directory: '~/chats',
+      label: 'Exits',
+      agent: { ...TAX_TEST_AGENT, state: 'idle' },
+    },
+    {
       multiplexer: 'herdr',
       location: ['tools', 'review'],
       label: 'Other agent',
-      otherAgent: { name: 'opencode', status: 'blocked' },
+      otherAgent: {
+        name: 'opencode',
+        status: 'blocked',
+        screenText: 'Apply the changes to 3 files? (y/n)',
+      },
     },
   ],
   configure(host) {

@@ -1,0 +1,14 @@
+import type { Page } from '@playwright/test';
+
+import { getButton } from './locators';
+
+export async function attachImage(page: Page, buffer: Buffer): Promise<void> {
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, 'Attach image').tap();
+  await (await fileChooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+}
+
+export async function sendMessage(page: Page, text: string): Promise<void> {
+  await page.getByRole('textbox', { name: 'Message' }).fill(text);
+  await getButton(page, 'Send').tap();
+}
