@@ -31,8 +31,8 @@ const PANE_HANDLERS: Record<string, PaneHandler> = {
   'herdr-close-pane': (pane) => pane.close(),
   'herdr-write': (pane, args, stdin) => {
     if (!checkGuard(pane.capture(), args)) return { exitCode: WRITE_EXIT_CODES.screenChanged };
-    const keyName = args.at(-1);
-    return keyName ? pane.sendKey(parseKeyName(keyName)) : pane.paste(stdin);
+    const [inputType, keyName = ''] = args.slice(-2);
+    return inputType === 'key' ? pane.sendKey(parseKeyName(keyName)) : pane.paste(stdin);
   },
 };
 

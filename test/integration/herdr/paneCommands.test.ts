@@ -1,5 +1,7 @@
-import { MAX_REPLY_BYTES } from '../../../src/constants/limits';
 import { runProgram } from '../../../dev/sshd/programs';
+import { MAX_REPLY_BYTES } from '../../../src/constants/limits';
+import { HerdrCommands } from '../../../src/services/multiplexers/herdr/HerdrCommands';
+import { WRITE_EXIT_CODES } from '../../../src/services/multiplexers/screenGuard';
 import type { WriteGuard } from '../../../src/types/paneWrite';
 import { HerdrTestHost, RECORDER_PROMPT } from './HerdrTestHost';
 
@@ -35,6 +37,20 @@ describe('writeToPane', () => {
     ]);
 
     expect(input).toBe(expectedInput);
+  });
+
+  test('pastes nothing if only part of the text arrives', async () => {
+    const host = await HerdrTestHost.start();
+    const { paneId } = await host.createRecorder();
+    const commands = new HerdrCommands([host.herdr.binaryPath], 'device');
+    const input = { type: 'paste', text: 'delete the logs of last year' } as const;
+    const command = commands.writeToPane(paneId, { guard: GUARD, input });
+
+    const transport = await host.ssh.openTransport();
+    const { exitCode } = await transport.exec({ ...command, stdin: 'delete the logs' });
+
+    expect(exitCode).toBe(WRITE_EXIT_CODES.invalidArgument);
+    expect(await host.herdr.readCommandLog()).toEqual([]);
   });
 
   test('writes nothing, and cannot resolve a write, once the server has stopped', async () => {

@@ -1,3 +1,5 @@
+import { Buffer } from 'buffer';
+
 import type { KeyName, WriteStep } from '../../../types/paneWrite';
 import { createNonce } from '../../common/createNonce';
 import type { RemoteCommand, TerminalSize } from '../../ssh/SshTransport';
@@ -68,8 +70,11 @@ export class HerdrCommands {
   }
 
   writeToPane(paneId: string, { guard, input }: WriteStep): RemoteCommand {
-    const keyName = input.type === 'key' ? (KEY_NAMES[input.key] ?? input.key.toLowerCase()) : '';
-    const args = [...formatGuardArguments(guard), keyName];
+    const detail =
+      input.type === 'key'
+        ? (KEY_NAMES[input.key] ?? input.key.toLowerCase())
+        : String(Buffer.byteLength(input.text));
+    const args = [...formatGuardArguments(guard), input.type, detail];
     const command = this.createPaneCommand('herdr-write', paneScripts.WRITE_SCRIPT, paneId, args);
     return input.type === 'paste' ? { ...command, stdin: input.text } : command;
   }

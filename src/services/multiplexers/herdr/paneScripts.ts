@@ -21,19 +21,21 @@ export const PROCESS_INFO_SCRIPT = `${SESSION_PROLOGUE}
 call_herdr pane process-info --pane "$1"`;
 
 /**
- * Arguments: `PANE GUARD_TYPE FIRST SECOND KEY`. An empty `KEY` pastes standard input instead.
- * The paste markers also keep herdr from reading text such as `--session` as an option.
+ * Arguments: `PANE GUARD_TYPE FIRST SECOND`, then `key NAME` or `paste BYTE_COUNT`.
+ *
+ * The text of a paste is on standard input, which a dropped connection can cut short, so its size is
+ * checked. The 12 bytes of paste markers also keep herdr from reading `--session` as an option.
  */
 export const WRITE_SCRIPT = String.raw`${SESSION_PROLOGUE}
 ${CHECK_GUARD_FUNCTION}
-[ -n "$5" ] || paste=$(printf '\033[200~'; cat; printf '\033[201~')
-screen_text=$(call_herdr pane read "$1" --source detection) || exit ${WRITE_EXIT_CODES.screenChanged}
-printf '%s\n' "$screen_text" | check_guard "$2" "$3" "$4" || exit ${WRITE_EXIT_CODES.screenChanged}
-if [ -n "$5" ]; then
-  call_herdr pane send-keys "$1" "$5"
-else
-  call_herdr pane send-text "$1" "$paste"
-fi`;
+subcommand=send-keys input=$6
+if [ "$5" = paste ]; then
+  subcommand=send-text input=$(printf '\033[200~'; cat; printf '\033[201~')
+  [ $(($(printf '%s' "$input" | wc -c) - 12)) = "$6" ] || exit ${WRITE_EXIT_CODES.invalidArgument}
+fi
+call_herdr pane read "$1" --source detection | check_guard "$2" "$3" "$4" ||
+  exit ${WRITE_EXIT_CODES.screenChanged}
+call_herdr pane "$subcommand" "$1" "$input"`;
 
 /** Arguments: `PANE LABEL`. herdr trims the space, which keeps `--clear` from being an option. */
 export const RENAME_PANE_SCRIPT = `${SESSION_PROLOGUE}

@@ -1,0 +1,35 @@
+import { waitUntil } from '../../test/support/waitUntil';
+import type { MultiplexerProblemCode } from '../../src/types/session';
+import { connectToWorkstation } from '../../test/support/connectToWorkstation';
+
+test.each<MultiplexerProblemCode>([
+  'notRunning',
+  'unsupportedVersion',
+  'protocolMismatch',
+  'malformedOutput',
+  'commandFailed',
+])('prints output that the app reports as %s', async (code) => {
+  const { host, multiplexer } = await connectToWorkstation('herdr');
+  host.multiplexers.herdr.problem = code;
+
+  expect(await multiplexer.readSnapshot()).toMatchObject({ panes: [], problems: [{ code }] });
+});
+
+test('the shell of a new pane responds to typing, and its exit ends the terminal', async () => {
+  const { multiplexer } = await connectToWorkstation('herdr');
+  const paneId = await multiplexer.createPane(await multiplexer.createSession());
+  const onEnd = jest.fn();
+  let output = '';
+  const terminal = await multiplexer.attachTerminal(
+    paneId,
+    { size: { columnCount: 45, rowCount: 20 }, shouldTakeOver: false },
+    { onData: (bytes) => (output += Buffer.from(bytes).toString()), onEnd },
+  );
+
+  terminal.write('pwd\r');
+  await waitUntil(() => output.includes('/home/dev'));
+  terminal.write('exit\r');
+
+  await waitUntil(() => onEnd.mock.calls.length);
+  expect(onEnd.mock.calls).toEqual([['paneClosed']]);
+});
