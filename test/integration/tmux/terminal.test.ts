@@ -140,6 +140,19 @@ test('keeps the new terminal zoomed when a stale one on the same pane is removed
   await waitForDesktop(initialState);
 });
 
+test('shows the last pane when it is requested before an earlier attach has finished', async () => {
+  const abandonedAttach = attachTerminal(tmux, desktopPane.paneId).then(({ attachment }) =>
+    attachment.close(),
+  );
+
+  const { attachment } = await attachPane(phonePane);
+
+  await abandonedAttach;
+  attachment.write('x');
+  await phonePane.waitForInput('x');
+  expect(await desktopPane.readInput()).toBe('');
+});
+
 test("passes the prefix key and the user's root bindings to the program", async () => {
   await fixture.runTmux('bind-key', '-n', 'C-h', 'kill-pane');
   const { attachment } = await attachPane(phonePane);

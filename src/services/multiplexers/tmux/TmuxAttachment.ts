@@ -1,3 +1,5 @@
+import { SshError } from '../../ssh/SshError';
+import { CALL_TIMEOUT_MS } from '../../ssh/sshLimits';
 import type { ShellChannel, TerminalSize } from '../../ssh/SshTransport';
 import type { TerminalAttachment, TerminalEndReason, TerminalListener } from '../Multiplexer';
 import {
@@ -31,8 +33,7 @@ export class TmuxAttachment implements TerminalAttachment {
   private pendingLineCount = 0;
   private pendingInput: string[] = [];
   private mayBeInCopyMode = false;
-  /** Starts true: until tmux draws, the PTY is in line mode and would alter or discard input. */
-  private isBusy = true;
+  private isBusy = false;
   private isClosed = false;
 
   private constructor(
@@ -40,6 +41,10 @@ export class TmuxAttachment implements TerminalAttachment {
     private readonly channel: ShellChannel,
   ) {}
 
+  /**
+   * Resolves once tmux has drawn or the script has ended. Before that, the script may still select
+   * its pane, and the PTY is in line mode, which would alter or discard input.
+   */
   static async open(
     target: AttachmentTarget,
     size: TerminalSize,
@@ -48,30 +53,36 @@ export class TmuxAttachment implements TerminalAttachment {
     const { client, paneId, sessionName } = target;
     assertPaneId(paneId);
     const command = client.createCommand(ATTACH_SCRIPT, [paneId, sessionName]);
-    let handleOutput: () => void;
-    const firstOutput = new Promise<void>((resolve) => (handleOutput = resolve));
+    let settleStart: (hasResponded: boolean) => void;
+    const start = new Promise<boolean>((resolve) => (settleStart = resolve));
     const channel = await client.transport.openShell(command, size, {
       onData(bytes) {
-        handleOutput();
+        settleStart(true);
         listener.onData(bytes);
       },
-      onClose: (exitCode) => listener.onEnd(getEndReason(exitCode)),
+      onClose(exitCode) {
+        settleStart(true);
+        listener.onEnd(getEndReason(exitCode));
+      },
     });
-    const attachment = new TmuxAttachment(target, channel);
-    void firstOutput.then(() => attachment.drainQueue());
-    return attachment;
+    const timer = setTimeout(() => settleStart(false), CALL_TIMEOUT_MS);
+    const hasResponded = await start;
+    clearTimeout(timer);
+    if (hasResponded) return new TmuxAttachment(target, channel);
+    channel.close();
+    throw new SshError('timeout', `tmux drew no terminal within ${CALL_TIMEOUT_MS} ms`);
   }
 
   write(data: string): void {
     this.pendingLineCount = 0;
     this.pendingInput.push(data);
-    if (!this.isBusy) void this.drainQueue();
+    void this.drainQueue();
   }
 
   // A property, so that a caller can test for it and keep it apart from the attachment.
   readonly scroll = (lineCount: number): void => {
     this.pendingLineCount += lineCount;
-    if (!this.isBusy) void this.drainQueue();
+    void this.drainQueue();
   };
 
   resize(size: TerminalSize): void {
@@ -92,6 +103,7 @@ export class TmuxAttachment implements TerminalAttachment {
   }
 
   private async drainQueue(): Promise<void> {
+    if (this.isBusy) return;
     this.isBusy = true;
     while (!this.isClosed) {
       const hasInput = this.pendingInput.length > 0;

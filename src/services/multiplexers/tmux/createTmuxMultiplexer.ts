@@ -1,5 +1,6 @@
 import { AGENT_PROCESS_PATTERN } from '../../agents/agentRegistry';
 import { createNonce } from '../../common/createNonce';
+import { createTaskQueue } from '../../common/createTaskQueue';
 import {
   MultiplexerError,
   type Multiplexer,
@@ -75,6 +76,8 @@ export function createTmuxMultiplexer(options: MultiplexerOptions): Multiplexer 
   const client = new TmuxClient(options.transport, binaryPath);
   const devicePrefix = formatDevicePrefix(options.deviceId);
   const connectionPrefix = `${devicePrefix}${createNonce()}-`;
+  // An abandoned attach script that ran after its successor would take the window from it.
+  const enqueueAttach = createTaskQueue();
   return {
     kind: 'tmux',
     readSnapshot: () => readSnapshot(client),
@@ -91,7 +94,9 @@ export function createTmuxMultiplexer(options: MultiplexerOptions): Multiplexer 
     resolveWrite: (paneId, tokens) => resolveWrite(client, paneId, tokens),
     attachTerminal(paneId, { size }, listener) {
       const sessionName = `${connectionPrefix}${createNonce()}`;
-      return TmuxAttachment.open({ client, paneId, sessionName }, size, listener);
+      return enqueueAttach(() =>
+        TmuxAttachment.open({ client, paneId, sessionName }, size, listener),
+      );
     },
     async removeStaleClients() {
       await client.runScript(REMOVE_STALE_CLIENTS_SCRIPT, [devicePrefix, connectionPrefix]);
