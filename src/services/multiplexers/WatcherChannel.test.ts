@@ -44,6 +44,14 @@ test('sends a numbered request on every tick while heartbeats arrive', async () 
   expect(onEnd).not.toHaveBeenCalled();
 });
 
+test('sends no request on a tick while an earlier one is unanswered', async () => {
+  const { requests } = await openWatcher();
+
+  await jest.advanceTimersByTimeAsync(2 * POLL_INTERVAL_MS);
+
+  expect(requests).toEqual(['1\n']);
+});
+
 test('resolves a refresh only with a frame that began after its request', async () => {
   const { watcher, print } = await openWatcher();
   const onRefreshed = jest.fn();

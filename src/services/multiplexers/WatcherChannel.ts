@@ -36,6 +36,7 @@ export class WatcherChannel implements SnapshotWatcher {
   private tickTimer?: ReturnType<typeof setInterval>;
   private pendingRefreshes: PendingRefresh[] = [];
   private requestNumber = 0;
+  private answeredRequestNumber = 0;
   private silentTickCount = 0;
   private isClosed = false;
 
@@ -82,8 +83,9 @@ export class WatcherChannel implements SnapshotWatcher {
 
   private handleTick(): void {
     this.silentTickCount += 1;
-    if (this.silentTickCount > MAX_SILENT_TICK_COUNT) this.end();
-    else this.sendRequest();
+    if (this.silentTickCount > MAX_SILENT_TICK_COUNT) return this.end();
+    // Requests would pile up on a host that needs longer than a tick for each.
+    if (this.answeredRequestNumber >= this.requestNumber) this.sendRequest();
   }
 
   private handleData(bytes: Uint8Array): void {
@@ -91,6 +93,7 @@ export class WatcherChannel implements SnapshotWatcher {
     for (const frame of this.decoder.decode(bytes)) {
       if (this.isClosed) return;
       if (frame.body !== '') this.options.onFrame(frame.body);
+      this.answeredRequestNumber = frame.requestNumber;
       this.resolveRefreshes(frame.requestNumber);
     }
     if (this.decoder.pendingByteCount > MAX_EXEC_OUTPUT_BYTES) this.end();
