@@ -4,7 +4,7 @@ import { DemoPane } from './DemoPane';
 import type { PaneSpec } from './demoTypes';
 
 /** A session, workspace, window or tab. `number` is unique on the host. */
-export interface DemoContainer {
+interface DemoContainer {
   number: number;
   name: string;
 }

@@ -1,7 +1,6 @@
 import type { DemoHost } from '../../demo/DemoHost';
 import type { ScenarioHost } from '../Scenario';
 import { createTmuxPanes } from './createTmuxPanes';
-import { runAfterConnect } from './runAfterConnect';
 import { DOCS_AGENT, TAX_TEST_AGENT } from './workstationAgents';
 
 const EXIT_DELAY_MS = 2000;
@@ -22,6 +21,19 @@ function makeTranscriptUnreadable(host: DemoHost, title: string): void {
       return {};
     });
   }
+}
+
+/** The row of an exited agent opens its terminal, so the agent must exit while its chat is open. */
+function exitOnceChatIsOpen(host: DemoHost, title: string): void {
+  const pane = host.getPane(title);
+  const { channelHandlers } = host.sshHost;
+  const followTranscript = channelHandlers.get('follow-transcript');
+  channelHandlers.set('follow-transcript', (command, channel) => {
+    if (command.args.some((argument) => argument === pane.getTranscriptPath())) {
+      host.scheduler.schedule(() => pane.agent?.exit(), EXIT_DELAY_MS);
+    }
+    return followTranscript?.(command, channel) ?? {};
+  });
 }
 
 export const CHAT_STATES_HOST: ScenarioHost = {
@@ -64,8 +76,7 @@ export const CHAT_STATES_HOST: ScenarioHost = {
     },
   ],
   configure(host) {
-    const { agent } = host.getPane('Exits');
     makeTranscriptUnreadable(host, 'Unreadable transcript');
-    runAfterConnect(host, EXIT_DELAY_MS, () => agent?.exit());
+    exitOnceChatIsOpen(host, 'Exits');
   },
 };
