@@ -1,7 +1,16 @@
 import { readFile, rm, stat } from 'node:fs/promises';
 
 import { MAX_REPLY_BYTES } from '../../../src/constants/limits';
-import { AGENTS, createImage, createRejection, SENT, TEST_REQUEST } from './replyData';
+import { SshError } from '../../../src/services/ssh/SshError';
+import { waitUntil } from '../../support/waitUntil';
+import {
+  AGENTS,
+  createImage,
+  createRejection,
+  listImagePaths,
+  SENT,
+  TEST_REQUEST,
+} from './replyData';
 import { setUpReplyFixture } from './replyFixture';
 
 const startAgent = setUpReplyFixture();
@@ -38,7 +47,7 @@ describe.each(AGENTS)('%s', (kind) => {
     expect(await pane.sendText('What is this?', images)).toEqual(SENT);
 
     const [event] = await waitForEvents();
-    const imagePaths = event?.type === 'message' ? event.imagePaths : [];
+    const imagePaths = listImagePaths(event);
     expect(event).toMatchObject({ text: 'What is this?' });
     expect(imagePaths).toHaveLength(2);
     for (const imagePath of imagePaths) {
@@ -100,6 +109,33 @@ test('delivers a text of the maximum size and refuses a longer one', async () =>
   expect(await pane.sendText(text)).toEqual(SENT);
 
   expect(await waitForEvents()).toMatchObject([{ type: 'message', text }]);
+});
+
+test('reports the upload progress of all images together', async () => {
+  const { pane, session, waitForEvents } = await startAgent({ agent: 'codex' });
+  const draft = { text: '', images: [createImage('first'), createImage('second')] };
+  const fractions: number[] = [];
+
+  await session.replies.sendMessage((await pane.waitFor()).key, draft, {
+    onUploadProgress: (fraction) => fractions.push(fraction),
+  });
+
+  const [event] = await waitForEvents();
+  await Promise.all(listImagePaths(event).map((imagePath) => rm(imagePath)));
+  expect(fractions).toContain(0.5);
+  expect(fractions.at(-1)).toBe(1);
+});
+
+test('neither denies the prompt nor pastes if an upload fails', async () => {
+  const { agent, pane, session } = await startAgent({ agent: 'codex', request: TEST_REQUEST });
+  const transport = await waitUntil(() => session.getTransport());
+  jest.spyOn(transport, 'sftpPut').mockRejectedValue(new SshError('uploadFailed', 'Disk full'));
+
+  expect(await pane.sendText('look', [createImage('first')])).toEqual(
+    createRejection('uploadFailed'),
+  );
+
+  expect(await agent.readReceivedBytes()).toBe('');
 });
 
 test('refuses a message that was written before a prompt opened', async () => {

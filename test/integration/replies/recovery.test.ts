@@ -3,7 +3,14 @@ import { rm } from 'node:fs/promises';
 import { SshError } from '../../../src/services/ssh/SshError';
 import type { SupportedAgent } from '../../../src/types/agent';
 import type { ImageAttachment, ReplyResult } from '../../../src/types/reply';
-import { AGENTS, createImage, createRejection, SENT, TEST_REQUEST } from './replyData';
+import {
+  AGENTS,
+  createImage,
+  createRejection,
+  listImagePaths,
+  SENT,
+  TEST_REQUEST,
+} from './replyData';
 import { setUpReplyFixture } from './replyFixture';
 
 const startAgent = setUpReplyFixture();
@@ -95,7 +102,7 @@ test('continues after the images that the box already holds', async () => {
   expect(await fixture.pane.sendText('compare these', images)).toEqual(SENT);
 
   const [event] = await fixture.waitForEvents();
-  const imagePaths = event?.type === 'message' ? event.imagePaths : [];
+  const imagePaths = listImagePaths(event);
   await Promise.all(imagePaths.map((imagePath) => rm(imagePath, { force: true })));
   expect(event).toMatchObject({ text: 'compare these' });
   expect(new Set(imagePaths).size).toBe(2);
@@ -114,6 +121,13 @@ test('does not append a message to the one that the agent restored after Stop', 
 });
 
 describe('after the link drops', () => {
+  test('rejects an approval whose command never started', async () => {
+    const { pane } = await startAgent({ agent: 'codex', request: TEST_REQUEST });
+    await pane.runBeforeWrite(1, () => Promise.reject(new SshError('notStarted', 'No channel')));
+
+    expect(await pane.sendResponse({ type: 'approve' })).toEqual(createRejection('disconnected'));
+  });
+
   test('resolves an approval that arrived as sent, without repeating it', async () => {
     const fixture = await startAgent({ agent: 'codex', request: TEST_REQUEST });
     await dropLinkDuringWrite(fixture, 1, true);

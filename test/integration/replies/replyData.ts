@@ -1,4 +1,4 @@
-import type { AgentRequest, Question } from '../../../dev/agents/agentTypes';
+import type { AgentEvent, AgentRequest, Question } from '../../../dev/agents/agentTypes';
 import type { SupportedAgent } from '../../../src/types/agent';
 import type { ImageAttachment, ReplyRejectionReason } from '../../../src/types/reply';
 
@@ -23,4 +23,8 @@ export function createImage(name: string): ImageAttachment {
 
 export function createRejection(reason: ReplyRejectionReason) {
   return { status: 'rejected', reason };
+}
+
+export function listImagePaths(event: AgentEvent | undefined): string[] {
+  return event?.type === 'message' ? event.imagePaths : [];
 }

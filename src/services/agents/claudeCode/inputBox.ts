@@ -4,14 +4,24 @@ import { isRule, isUnindented, joinWords } from '../screen/screenLines';
 /** With these hints under the box, its text searches the history or starts another session. */
 const OTHER_USE_HINTS = 'search prompts:|enter to return';
 
+const DIALOG_SIGNS = [
+  'esc to cancel|enter to (confirm|select)|to navigate',
+  // The last options of a dialog that has no key hints.
+  '^ *(❯ )?[0-9][.] (yes|no|cancel)(,|$)',
+  // The session's name and the task list, which follow the key hints of a dialog.
+  '─ .* ─$|^ +[0-9]+ tasks? [(]',
+  // The box is in shell mode, or the list of agents below it has the focus.
+  '! for (bash|shell) mode|^❯ (●|◯) ',
+  // The exit message, which precedes a shell prompt.
+  'claude --resume',
+  OTHER_USE_HINTS,
+];
+
 export const CLAUDE_CODE_INPUT_BOX_GUARD: InputBoxGuard = {
   type: 'inputBox',
-  // A tall status line can separate the box's lower rule from the mode row.
-  inputBoxPattern: '^(─)+$|^ +(-- [A-Z]+ -- )?(⏸|⏵⏵) ',
-  // `claude --resume` is part of the exit message, which precedes a shell prompt.
-  dialogPattern:
-    'esc to cancel|enter to (confirm|select)|to navigate|^ *(❯ )?[0-9][.] (yes|no|cancel)(,|$)' +
-    `|claude --resume|${OTHER_USE_HINTS}`,
+  // The lower rule, or the mode row or list of agents if a tall footer follows the rule.
+  inputBoxPattern: '^(─)+$|^ +(-- [A-Z]+ -- )?(⏸|⏵⏵) |^  ◯ ',
+  dialogPattern: DIALOG_SIGNS.join('|'),
 };
 
 const OTHER_USE_PATTERN = new RegExp(OTHER_USE_HINTS);

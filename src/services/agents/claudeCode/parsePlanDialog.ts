@@ -6,10 +6,10 @@ import { findCursorIndex, type OptionList } from '../screen/parseOptionList';
 import { isRule, isUnindented, joinWords } from '../screen/screenLines';
 import { findFocusKey, findQuestion, measurePaneWidth, parseInlineRow } from './dialogParts';
 
-const PLAN_QUESTION_PATTERN = /\b(a|the|this) plan\b.*\?$/i;
+const PLAN_QUESTION_PATTERN = /\b(a|the|this) plan\b/i;
 const PLAN_OPTION_PATTERN = /^(Yes, (and )?manually approve|No, keep planning)/;
 const FEEDBACK_PLACEHOLDER_PATTERN = /^(Type here to )?tell Claude what to change$/i;
-const FEEDBACK_HINT_PATTERN = / ?shift\+tab to approve.*$/;
+const FEEDBACK_HINT_PATTERN = / ?shift\+tab to approve.*/s;
 
 export function parsePlanDialog(lines: string[], list: OptionList): Dialog | undefined {
   const question = findQuestion(lines, list);

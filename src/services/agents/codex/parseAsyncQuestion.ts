@@ -2,8 +2,13 @@ import type { PromptOption } from '../../../types/agent';
 import type { Dialog, DialogControls } from '../../../types/agentScreen';
 import { createIdentity, listFixedLabels } from '../screen/createIdentity';
 import { createPrompt } from '../screen/createPrompt';
-import { type OptionList, parseListAt, parseOptionList } from '../screen/parseOptionList';
-import { getIndent, isRule, isUnindented, joinWords, splitParagraphs } from '../screen/screenLines';
+import {
+  hasCursor,
+  type OptionList,
+  parseListAt,
+  parseOptionList,
+} from '../screen/parseOptionList';
+import { getIndent, isRule, joinWords, splitParagraphs } from '../screen/screenLines';
 import { createListControls, DIALOG_INDENT, findRegionStart, joinProse } from './dialogParts';
 
 // A question asked during a turn sits above the input box, and replaces it once it has the focus.
@@ -71,7 +76,10 @@ export function parseFocusedQuestion(lines: string[]): Dialog | undefined {
   const paragraphs = splitParagraphs(lines);
   const footerLines = paragraphs.at(-1)?.lines ?? [];
   const footerText = joinWords(footerLines);
-  if (!FOCUSED_HINT_PATTERN.test(footerText) || footerLines.some(isUnindented)) return undefined;
+  const isFooter = footerLines.every(
+    (line) => getIndent(line) === DIALOG_INDENT && !hasCursor(line),
+  );
+  if (!isFooter || !FOCUSED_HINT_PATTERN.test(footerText)) return undefined;
 
   const list = parseOptionList(lines);
   if (!list || list.endIndex !== paragraphs.at(-1)?.startIndex) {

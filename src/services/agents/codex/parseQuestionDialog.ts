@@ -16,6 +16,15 @@ function isBorder(line: string): boolean {
   return line === '' || isRule(line.trim());
 }
 
+/** A typed answer can be a numbered list too, but it has no descriptions and takes no notes. */
+function isCursorInList(bodyLines: string[], footerText: string): boolean {
+  const list = parseOptionList(bodyLines);
+  if (!list) return false;
+  return (
+    footerText.includes('add notes') || parseChoices(list).some((choice) => choice.description)
+  );
+}
+
 /** Parses the questions of the `request_user_input` tool, which stop the turn. */
 export function parseQuestionDialog(lines: string[]): Dialog | undefined {
   const footerIndex = lines.findLastIndex(isBorder) + 1;
@@ -30,10 +39,10 @@ export function parseQuestionDialog(lines: string[]): Dialog | undefined {
   const bodyLines = lines.slice(startIndex + 1, footerIndex > startIndex ? footerIndex : undefined);
   const cursorLineIndex = bodyLines.findLastIndex((line) => line.startsWith('  ›'));
   const hasNotes = footerText.includes('clear notes');
-  const hasField = hasNotes || !parseOptionList(bodyLines) || !/notes|option \d/.test(footerText);
+  if (cursorLineIndex < 0) return undefined;
+  const hasField = hasNotes || !isCursorInList(bodyLines, footerText);
   const linesAboveField = hasField ? bodyLines.slice(0, cursorLineIndex) : bodyLines;
   const list = parseOptionList(linesAboveField);
-  if (cursorLineIndex < 0) return undefined;
 
   const fieldLines = bodyLines.slice(linesAboveField.length).filter((line) => !isBorder(line));
   const fieldText = joinWords(fieldLines).slice(1).trim().replace(FIELD_PLACEHOLDER_PATTERN, '');

@@ -1,5 +1,8 @@
 import { measureWidth } from './screenLines';
 
+/** After a long word that may or may not end with its row, a flag or an operator starts a new one. */
+const WORD_START_PATTERN = /^( |--\w|(-\w{1,2}|&&|\|\|?|>>?)( |$))/;
+
 function getFirstWord(line: string): string {
   return line.trimStart().split(' ', 1)[0] ?? '';
 }
@@ -16,7 +19,7 @@ function isWordSplit(line: string, nextLine: string, width: number): boolean {
   const isRowFull = measureWidth(line + nextLine.charAt(0)) > width;
   return (
     isRowFull &&
-    !nextLine.startsWith(' ') &&
+    !WORD_START_PATTERN.test(nextLine) &&
     measureWidth(lastWord + getFirstWord(nextLine)) > width
   );
 }
