@@ -25,9 +25,9 @@ export class InputEncoder {
   ) {}
 
   /** Returns false if the key sends nothing, as a modifier does. */
-  sendKey({ key, shiftKey, altKey, ctrlKey }: KeyStroke): boolean {
+  sendKey({ key, code, shiftKey, altKey, ctrlKey }: KeyStroke): boolean {
     const data = encodeKey(
-      { key, shiftKey, altKey, ctrlKey: ctrlKey || this.isControlArmed },
+      { key, code, shiftKey, altKey, ctrlKey: ctrlKey || this.isControlArmed },
       this.target.modes.applicationCursorKeysMode,
     );
     if (data === undefined) return false;

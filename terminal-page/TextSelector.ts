@@ -37,8 +37,10 @@ export class TextSelector {
   selectWord(point: Point): void {
     let first = this.getOffsetAt(point);
     let last = first;
-    while (this.hasText(first - 1) && this.isSameLine(first - 1)) first--;
-    while (this.hasText(last + 1) && this.isSameLine(last)) last++;
+    if (this.hasText(first)) {
+      while (this.hasText(first - 1) && this.isSameLine(first - 1)) first--;
+      while (this.hasText(last + 1) && this.isSameLine(last)) last++;
+    }
     this.startDrag({ first, last }, { x: 0, y: 0 });
     this.extendSelection(point);
   }

@@ -18,6 +18,8 @@ test.each<[KeyStroke, string]>([
   [{ key: '|', ctrlKey: true }, '\x1c'],
   [{ key: '/', ctrlKey: true }, '\x1f'],
   [{ key: 'é', ctrlKey: true }, 'é'],
+  [{ key: 'ы', code: 'KeyS', ctrlKey: true }, '\x13'],
+  [{ key: 'a', code: 'KeyQ', ctrlKey: true }, '\x01'],
   [{ key: 'b', altKey: true }, '\x1bb'],
   [{ key: 'h', altKey: true, ctrlKey: true }, '\x1b\b'],
   [{ key: 'ArrowUp' }, '\x1b[A'],

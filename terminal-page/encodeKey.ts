@@ -1,6 +1,7 @@
 /** The fields of a `KeyboardEvent` that determine its bytes. */
 export interface KeyStroke {
   key: string;
+  code?: string;
   shiftKey?: boolean;
   altKey?: boolean;
   ctrlKey?: boolean;
@@ -56,8 +57,10 @@ const CONTROL_ALIASES = new Map(
   }),
 );
 
-/** Returns `character` unchanged if it has no control code. */
-function encodeControlChord(character: string): string {
+/** Returns the key's character if it has no control code. */
+function encodeControlChord({ key, code = '' }: KeyStroke): string {
+  // On a layout without Latin letters, the key's position decides, so that Ctrl-C still exists.
+  const character = /^[ -~]$/.test(key) ? key : (/^Key([A-Z])$/.exec(code)?.[1] ?? key);
   if (/^[@-~]$/.test(character)) return String.fromCharCode(character.charCodeAt(0) & 0x1f);
   return CONTROL_ALIASES.get(character) ?? character;
 }
@@ -77,7 +80,8 @@ function encodeSequenceKey(stroke: KeyStroke, isApplicationCursorMode: boolean) 
   return `${ESC}${usesSingleShift ? 'O' : '['}${final}`;
 }
 
-function encodeCharacterKey({ key, shiftKey, ctrlKey }: KeyStroke): string | undefined {
+function encodeCharacterKey(stroke: KeyStroke): string | undefined {
+  const { key, shiftKey, ctrlKey } = stroke;
   switch (key) {
     case 'Enter':
       return '\r';
@@ -89,7 +93,7 @@ function encodeCharacterKey({ key, shiftKey, ctrlKey }: KeyStroke): string | und
       return ctrlKey ? '\b' : DEL;
     default:
       if (!isCharacterKey(key)) return undefined;
-      return ctrlKey ? encodeControlChord(key) : key;
+      return ctrlKey ? encodeControlChord(stroke) : key;
   }
 }
 

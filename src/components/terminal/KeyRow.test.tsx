@@ -3,10 +3,9 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { pressControl, sendEvent } from '../../../test/screens/interactions';
 import { renderTerminal } from '../../../test/screens/renderTerminal';
 
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.useFakeTimers());
 
 async function holdKey(name: string, duration: number): Promise<void> {
-  jest.useFakeTimers();
   await userEvent.longPress(screen.getByRole('button', { name }), { duration });
 }
 
@@ -48,7 +47,6 @@ test.each([
 test('an arrow repeats until it is released', async () => {
   const { listPageMessages } = await renderTerminal();
   const key = screen.getByRole('button', { name: 'Down arrow' });
-  jest.useFakeTimers();
 
   await sendEvent(key, 'longPress');
   await act(() => jest.advanceTimersByTimeAsync(200));

@@ -18,6 +18,7 @@ interface PaneSwitcherSheetProps {
   hostId: string;
   /** The pane of the terminal behind the sheet, which may have closed. */
   currentPane: Pane | undefined;
+  isAttached: boolean;
   onSwitchPane(paneKey: PaneKey): void;
   onClose(): void;
 }
@@ -25,6 +26,7 @@ interface PaneSwitcherSheetProps {
 export function PaneSwitcherSheet({
   hostId,
   currentPane,
+  isAttached,
   onSwitchPane,
   onClose,
 }: PaneSwitcherSheetProps) {
@@ -64,7 +66,7 @@ export function PaneSwitcherSheet({
               {index > 0 && <Divider />}
               <PaneRow
                 pane={pane}
-                isAttached={pane.key === currentPane?.key}
+                isAttached={isAttached && pane.key === currentPane?.key}
                 onPress={() => selectPane(pane.key)}
               />
             </Fragment>

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { TerminalEndStatus } from '../../services/terminal/TerminalSession';
-import { applyOpacity, colors } from '../../theme';
+import { colors } from '../../theme';
 import { Button } from '../common/Button';
 import type { IconName } from '../common/Icon';
 import { StateView } from '../common/StateView';
@@ -17,7 +17,7 @@ const PANE_DESCRIPTIONS: Record<TerminalEndStatus, EndDescription> = {
   paneClosed: {
     icon: 'x-square',
     title: 'This pane was closed',
-    message: 'Its program ended, or it was closed on the host.',
+    message: 'Its program ended, or it was closed.',
     actionLabel: 'Choose another pane',
   },
   detached: {
@@ -83,5 +83,5 @@ export function TerminalStatusView({
 }
 
 const styles = StyleSheet.create({
-  cover: { ...StyleSheet.absoluteFill, backgroundColor: applyOpacity(colors.background, 0.96) },
+  cover: { ...StyleSheet.absoluteFill, backgroundColor: colors.background },
 });

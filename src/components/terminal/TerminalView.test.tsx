@@ -1,8 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { DESKTOP_SIZE } from '../../../dev/demo/DemoPane';
 import { pressButton, pressControl } from '../../../test/screens/interactions';
 import { PAGE_SIZE, renderTerminal } from '../../../test/screens/renderTerminal';
+
+beforeEach(() => jest.useFakeTimers());
 
 describe('the attachment', () => {
   test("gives the pane the page's size and input", async () => {
@@ -111,4 +115,24 @@ test('one press hides the keyboard', async () => {
   await pressButton('Hide keyboard');
 
   expect(listPageMessages('setInputFocused')).toMatchObject([{ isFocused: false }]);
+});
+
+describe('on a phone in landscape', () => {
+  const portrait = Dimensions.get('window');
+
+  afterEach(() => {
+    jest.mocked(useKeyboardState).mockReturnValue(false);
+    act(() => Dimensions.set({ window: portrait }));
+  });
+
+  test('the header gives way to the keyboard, which can still be hidden', async () => {
+    const { emitFromPage } = await renderTerminal();
+    await emitFromPage({ type: 'inputFocusChanged', isFocused: true });
+    jest.mocked(useKeyboardState).mockReturnValue(true);
+
+    await act(async () => Dimensions.set({ window: { ...portrait, width: 844, height: 390 } }));
+
+    expect(screen.queryByRole('button', { name: 'More actions' })).toBeNull();
+    expect(screen.getByRole('button', { name: 'Hide keyboard' })).toBeOnTheScreen();
+  });
 });

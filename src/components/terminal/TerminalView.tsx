@@ -111,6 +111,7 @@ function PaneTerminal(props: TerminalViewProps) {
         <PaneSwitcherSheet
           hostId={hostId}
           currentPane={lastKnownPane}
+          isAttached={isAttached}
           onSwitchPane={onSwitchPane}
           onClose={closeOverlay}
         />

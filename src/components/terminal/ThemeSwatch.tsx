@@ -42,16 +42,23 @@ export function ThemeSwatch({ themeName, isSelected, onPress }: ThemeSwatchProps
 }
 
 const RING_WIDTH = 2;
+/** Keeps the ring apart from a light sample. */
+const RING_GAP = 2;
 
 const styles = StyleSheet.create({
   swatch: { flex: 1, gap: 6 },
-  ring: { borderRadius: radii.control, borderWidth: RING_WIDTH, borderColor: colors.border },
+  ring: {
+    padding: RING_GAP,
+    borderRadius: radii.control,
+    borderWidth: RING_WIDTH,
+    borderColor: colors.border,
+  },
   selectedRing: { borderColor: colors.blueText },
   sample: {
-    height: 48,
+    height: 44,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radii.control - RING_WIDTH,
+    borderRadius: radii.control - RING_WIDTH - RING_GAP,
   },
   // The longest labels are slightly wider than a swatch.
   label: { marginHorizontal: -3, textAlign: 'center' },

@@ -6,6 +6,8 @@ import { PAGE_SIZE, renderTerminal } from '../../../test/screens/renderTerminal'
 /** A message is drawn above an open dialog or sheet, which hides it from the default queries. */
 const BESIDE_MODAL = { includeHiddenElements: true };
 
+beforeEach(() => jest.useFakeTimers());
+
 async function selectMenuItem(name: string): Promise<void> {
   await pressButton('More actions');
   await pressButton(name);
