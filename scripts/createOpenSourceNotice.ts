@@ -63,6 +63,7 @@ function reflowText(text: string): string {
 }
 
 function getLicenseName({ license, licenses }: Manifest): string {
+  if (license?.startsWith('SEE LICENSE')) return 'See text';
   return license ?? licenses?.map(({ type }) => type).join(' OR ') ?? 'See text';
 }
 

@@ -14,6 +14,7 @@ import { showStorageError } from '../components/storage/showStorageError';
 import { useConfirm } from '../hooks/useConfirm';
 import { useDependencies } from '../hooks/useDependencies';
 import { useStores } from '../hooks/useStores';
+import { useWidthClass } from '../hooks/useWidthClass';
 import { getDefaultDetail } from '../navigation/getDefaultDetail';
 import type { Host } from '../types/host';
 import type { Pane } from '../types/pane';
@@ -24,6 +25,7 @@ export function HostsScreen() {
   const { hostStore } = useStores();
   const confirm = useConfirm();
   const hosts = useStore(hostStore, (state) => state.hosts);
+  const columnCount = useWidthClass() === 'expanded' ? 2 : 1;
   const [menuHostId, setMenuHostId] = useState<string>();
   const menuHost = hosts.find((host) => host.id === menuHostId);
 
@@ -72,7 +74,9 @@ export function HostsScreen() {
     <Screen>
       <TabHeader title="Hosts" />
       <HostList
+        key={columnCount}
         hosts={hosts}
+        columnCount={columnCount}
         header={<WatchedAgents onOpenPane={openPane} />}
         onOpen={(host) => navigation.navigate('Session', { hostId: host.id })}
         onShowMenu={showMenu}

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import { Button } from '../components/common/Button';
 import { ButtonRow } from '../components/common/ButtonRow';
+import { Columns } from '../components/common/Columns';
 import { Screen } from '../components/common/Screen';
 import { StateView } from '../components/common/StateView';
 import { TabHeader } from '../components/common/TabHeader';
@@ -15,7 +16,7 @@ import { showStorageError } from '../components/storage/showStorageError';
 import { useConfirm } from '../hooks/useConfirm';
 import { useStores } from '../hooks/useStores';
 import { selectHostsUsingKey } from '../store/keyStore';
-import { sizes, spacing } from '../theme';
+import { spacing } from '../theme';
 import type { Host, SshKey } from '../types/host';
 
 export function KeysScreen() {
@@ -43,16 +44,16 @@ export function KeysScreen() {
     if (isConfirmed && (await keyStore.getState().deleteKey(key.id)) === 'inUse') setKeyInUse(key);
   }
 
-  const generateButton = (
-    <Button icon="plus" label="Generate" onPress={() => setIsGenerating(true)} />
-  );
-  const importButton = (
-    <Button
-      variant="secondary"
-      icon="download"
-      label="Import"
-      onPress={() => navigation.navigate('KeyImport')}
-    />
+  const addButtons = (
+    <ButtonRow>
+      <Button icon="plus" label="Generate" onPress={() => setIsGenerating(true)} />
+      <Button
+        variant="secondary"
+        icon="download"
+        label="Import"
+        onPress={() => navigation.navigate('KeyImport')}
+      />
+    </ButtonRow>
   );
 
   return (
@@ -63,24 +64,21 @@ export function KeysScreen() {
           icon="key"
           title="No keys yet"
           message="A key signs you in to your hosts without a password. It stays in this device’s keychain."
-        >
-          {generateButton}
-          {importButton}
-        </StateView>
+          details={addButtons}
+        />
       ) : (
         <ScrollView contentContainerStyle={styles.content}>
-          <ButtonRow>
-            {generateButton}
-            {importButton}
-          </ButtonRow>
-          {keys.map((key) => (
-            <KeyCard
-              key={key.id}
-              sshKey={key}
-              hostNames={selectHostsUsingKey(hosts, key.id).map((host) => host.name)}
-              onDelete={() => deleteKey(key).catch(showStorageError)}
-            />
-          ))}
+          <Columns>{addButtons}</Columns>
+          <Columns rowGap={spacing.md}>
+            {keys.map((key) => (
+              <KeyCard
+                key={key.id}
+                sshKey={key}
+                hostNames={selectHostsUsingKey(hosts, key.id).map((host) => host.name)}
+                onDelete={() => deleteKey(key).catch(showStorageError)}
+              />
+            ))}
+          </Columns>
         </ScrollView>
       )}
       {isGenerating && <GenerateKeyDialog onClose={() => setIsGenerating(false)} />}
@@ -98,10 +96,7 @@ export function KeysScreen() {
 
 const styles = StyleSheet.create({
   content: {
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
-    alignSelf: 'center',
-    gap: 10,
+    gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.xs,
     paddingBottom: spacing.xxl,

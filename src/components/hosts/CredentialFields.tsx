@@ -25,6 +25,7 @@ export function CredentialFields({ form, passwordStatus }: CredentialFieldsProps
   const { control } = form;
   const authMethod = useController({ control, name: 'authMethod' });
   const keyId = useController({ control, name: 'keyId' });
+  const password = useController({ control, name: 'password' }).fieldState;
 
   return (
     <>
@@ -47,7 +48,7 @@ export function CredentialFields({ form, passwordStatus }: CredentialFieldsProps
           label="Password"
           placeholder={passwordStatus === 'stored' ? '••••••••' : undefined}
           hint={PASSWORD_HINTS[passwordStatus]}
-          autoFocus={passwordStatus === 'missing'}
+          isInvalid={password.invalid || (passwordStatus === 'missing' && !password.isDirty)}
           secureTextEntry
           returnKeyType="next"
           submitBehavior="submit"

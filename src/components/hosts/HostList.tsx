@@ -2,7 +2,6 @@ import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SwipeListView } from 'react-native-swipe-list-view';
 
-import { useWidthClass } from '../../hooks/useWidthClass';
 import { colors, spacing } from '../../theme';
 import type { Host } from '../../types/host';
 import { ADD_BUTTON_CLEARANCE } from './AddHostButton';
@@ -17,6 +16,8 @@ type HostAction = (host: Host) => void;
 
 interface HostListProps {
   hosts: Host[];
+  /** Must not change while the list is mounted, which a FlatList does not support. */
+  columnCount: number;
   header: ReactElement;
   onOpen: HostAction;
   onShowMenu: HostAction;
@@ -24,10 +25,17 @@ interface HostListProps {
   onDelete: HostAction;
 }
 
-export function HostList({ hosts, header, onOpen, onShowMenu, onEdit, onDelete }: HostListProps) {
+export function HostList({
+  hosts,
+  columnCount,
+  header,
+  onOpen,
+  onShowMenu,
+  onEdit,
+  onDelete,
+}: HostListProps) {
   const listRef = useRef<SwipeListView<Host>>(null);
   const [swipedHostId, setSwipedHostId] = useState<string>();
-  const columnCount = useWidthClass() === 'expanded' ? 2 : 1;
 
   function runAction(action: HostAction | undefined, host: Host) {
     listRef.current?.closeAllOpenRows();
@@ -37,8 +45,6 @@ export function HostList({ hosts, header, onOpen, onShowMenu, onEdit, onDelete }
 
   return (
     <SwipeListView<Host>
-      // A FlatList cannot change its number of columns while it is mounted.
-      key={columnCount}
       ref={listRef}
       data={hosts}
       keyExtractor={(host) => host.id}

@@ -10,7 +10,7 @@ export function WatchSwitch({ isWatched, onChange }: WatchSwitchProps) {
     <SwitchRow
       icon="eye"
       label="Watch from Hosts"
-      detail="Stay connected while Beckon is open, to show who needs you"
+      detail="Stay connected while Beckon is open"
       isOn={isWatched}
       onChange={onChange}
     />
