@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { fillFields, pressButton, pressControl, sendEvent } from '../../test/screens/interactions';
 import { renderWithStores } from '../../test/screens/renderWithStores';
+import { spyOnBackButton } from '../../test/screens/spyOnBackButton';
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -120,6 +121,16 @@ describe('leaving', () => {
     await pressButton('Cancel');
 
     expect(await screen.findByText('No hosts yet')).toBeOnTheScreen();
+  });
+
+  test('the back button asks before it discards changes', async () => {
+    const pressBackButton = spyOnBackButton();
+    await openEditor();
+    await fillFields({ Name: 'Workstation' });
+
+    await pressBackButton();
+
+    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
   });
 
   test('Keep editing keeps the typed text', async () => {

@@ -97,6 +97,16 @@ test.each([
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
 
+test('a key with an unsupported cipher gets its own message', async () => {
+  await openImport();
+  await fillFields({ 'Private key': createPkcs8Key('open sesame', 'camellia-256-cbc') });
+  await fillFields({ Passphrase: 'open sesame' });
+
+  await pressButton('Import');
+
+  expect(await screen.findByText(/encryption is not supported/)).toBeOnTheScreen();
+});
+
 test('a duplicate is refused with the name of the stored key', async () => {
   await openImport(({ keyStore }) => keyStore.getState().addKey('phone', KEY_PAIR));
   await fillFields({ 'Private key': KEY_PAIR.privateKey });

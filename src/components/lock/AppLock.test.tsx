@@ -1,8 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { fillFields, openTab, pressButton } from '../../../test/screens/interactions';
 import { renderWithStores } from '../../../test/screens/renderWithStores';
+import { spyOnBackButton } from '../../../test/screens/spyOnBackButton';
 import type { AppVisibility } from '../../types/dependencies';
 
 beforeEach(() => jest.useFakeTimers());
@@ -94,6 +96,21 @@ test('the lock covers an open dialog, whose text survives', async () => {
   deviceAuthenticator.result = 'success';
   await pressButton('Unlock');
   expect(screen.getByLabelText('Key name')).toHaveDisplayValue('laptop');
+});
+
+test('the back button of Android leaves the app and not the screen under the lock', async () => {
+  const pressBackButton = spyOnBackButton();
+  const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation();
+  const { setVisibility } = await renderLockedApp('success');
+  await pressButton('Add host');
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  await setVisibility('background', 'active');
+  platform.restore();
+
+  await pressBackButton();
+
+  expect(exitApp).toHaveBeenCalled();
+  expect(screen.getByText('New host', { includeHiddenElements: true })).toBeTruthy();
 });
 
 test('the file picker does not lock the app', async () => {

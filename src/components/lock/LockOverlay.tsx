@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
@@ -16,9 +16,14 @@ export function LockOverlay() {
   // Back leaves the app, and never reaches the screen or sheet under the overlay.
   useBackHandler(() => BackHandler.exitApp());
 
-  // Unlike Keyboard.dismiss, this also closes a keyboard that the terminal's web view opened.
   useEffect(() => {
-    if (isLocked) void KeyboardController.dismiss();
+    if (!isLocked) return;
+    // Unlike Keyboard.dismiss, this also closes a keyboard that the terminal's web view opened.
+    const dismissKeyboard = () => void KeyboardController.dismiss();
+    dismissKeyboard();
+    // A field under the overlay can take the focus later, such as when a picker returns.
+    const subscription = Keyboard.addListener('keyboardDidShow', dismissKeyboard);
+    return () => subscription.remove();
   }, [isLocked]);
 
   // Asks once per return to the foreground, so a cancelled prompt does not reopen itself.
