@@ -28,5 +28,5 @@ export function createFakeTerminalPage() {
     listener(message);
   }
 
-  return { Host, receivedMessages, sendMessage, isMounted: () => mountedListeners.length > 0 };
+  return { Host, receivedMessages, sendMessage };
 }
