@@ -12,6 +12,7 @@ import type { SshTransport } from '../ssh/SshTransport';
 import type { ConnectionDependencies } from './ConnectionAttempt';
 import { createClosedSessionState } from './createClosedSessionState';
 import { HostConnection } from './HostConnection';
+import { LostConnectionCleaner } from './LostConnectionCleaner';
 import { parsePaneKey } from './paneKey';
 import { PaneTracker } from './PaneTracker';
 import type { PaneTarget, SessionContext } from './SessionContext';
@@ -27,6 +28,7 @@ export class HostSession implements SessionContext {
   readonly connection: HostConnection;
   readonly replies: ReplyService;
   private readonly openPaneKeys = new Set<PaneKey>();
+  private readonly lostConnectionCleaner = new LostConnectionCleaner();
   private trackers?: PaneTracker[];
   /** The current connection and, once detected, its multiplexers. */
   private link?: { transport: SshTransport; multiplexers?: Multiplexer[]; isCleanedUp: boolean };
@@ -149,9 +151,12 @@ export class HostSession implements SessionContext {
     this.trackers = kinds.map((kind) => this.findTracker(kind) ?? this.createTracker(kind));
     this.restartTrackers();
 
-    // The session works without either result, and the next connection repeats both.
+    // The session works even if these fail, and the next connection repeats them.
     void hostRepository.recordConnection(this.hostId, kinds).catch(() => undefined);
-    await Promise.allSettled(multiplexers.map((multiplexer) => multiplexer.removeStaleClients()));
+    await Promise.allSettled([
+      this.lostConnectionCleaner.endPreviousConnection(link.transport),
+      ...multiplexers.map((multiplexer) => multiplexer.removeStaleClients()),
+    ]);
     link.isCleanedUp = true;
     this.publishState();
   }

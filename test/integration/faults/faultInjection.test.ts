@@ -73,6 +73,10 @@ const cases = fc.sample(
   ),
   { seed: SEED, numRuns: FAULT_COUNT },
 );
+// A cut or a restart also ends what an earlier silent loss left behind, and would hide it.
+cases.sort(
+  (first, second) => Number(first.fault === 'silent loss') - Number(second.fault === 'silent loss'),
+);
 
 beforeAll(async () => {
   host = await startHost();
