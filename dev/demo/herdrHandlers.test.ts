@@ -1,6 +1,7 @@
-import { waitUntil } from '../../test/support/waitUntil';
+import { normalizeScreen } from '../../src/services/multiplexers/screenGuard';
 import type { MultiplexerProblemCode } from '../../src/types/session';
 import { connectToWorkstation } from '../../test/support/connectToWorkstation';
+import { waitUntil } from '../../test/support/waitUntil';
 
 test.each<MultiplexerProblemCode>([
   'notRunning',
@@ -13,6 +14,26 @@ test.each<MultiplexerProblemCode>([
   host.multiplexers.herdr.problem = code;
 
   expect(await multiplexer.readSnapshot()).toMatchObject({ panes: [], problems: [{ code }] });
+});
+
+test('reports a permission prompt, which its key approves', async () => {
+  const { host, multiplexer } = await connectToWorkstation('herdr');
+  const { agent } = host.getPane('Fix flaky tax test');
+  agent?.showPrompt({ type: 'command', command: 'npm run lint' });
+  const { panes } = await multiplexer.readSnapshot();
+  const { id = '', screenText = '' } =
+    panes.find((pane) => pane.screenText.includes('npm run lint')) ?? {};
+
+  await multiplexer.writeToPane(
+    id,
+    {
+      guard: { type: 'prompt', block: normalizeScreen(screenText) },
+      input: { type: 'key', key: '1' },
+    },
+    { expectedToken: '', newToken: 'first' },
+  );
+
+  expect(agent?.getStatus()).toBe('working');
 });
 
 test('the shell of a new pane responds to typing, and its exit ends the terminal', async () => {

@@ -9,10 +9,9 @@ import { selectBlockedPanes } from '../../../src/services/session/selectBlockedP
 import type { SupportedAgent } from '../../../src/types/agent';
 import { waitForPane } from '../../support/createFixtureSession';
 import { waitUntil } from '../../support/waitUntil';
+import { AGENTS, createImage, listImagePaths, SENT, TEST_REQUEST } from '../replies/replyData';
 import { HerdrTestHost } from './HerdrTestHost';
 
-const AGENTS: SupportedAgent[] = ['claude-code', 'codex'];
-const TEST_REQUEST: AgentRequest = { type: 'command', command: 'npm test' };
 const DEPLOY_REQUEST: AgentRequest = { type: 'command', command: 'npm run deploy' };
 
 function getCards(session: HostSession) {
@@ -93,7 +92,7 @@ describe.each(AGENTS)('%s', (agentKind) => {
       response,
     );
 
-    expect(result).toEqual({ status: 'sent' });
+    expect(result).toEqual(SENT);
     await waitForPane(session, ({ agentStatus }) => agentStatus === 'working');
     expect(await agent.readEvents()).toMatchObject([{ type: 'approved', request: TEST_REQUEST }]);
   });
@@ -118,16 +117,26 @@ describe.each(AGENTS)('%s', (agentKind) => {
 
     const result = await session.replies.sendMessage(pane.key, { text, images: [] }, {});
 
-    expect(result).toEqual({ status: 'sent' });
+    expect(result).toEqual(SENT);
     await waitUntil(async () => (await agent.readEvents()).length);
     expect(await agent.readEvents()).toMatchObject([{ type: 'message', text }]);
+  });
+
+  test('an image is attached to its message', async () => {
+    const { agent, session, pane } = await startAgentSession(agentKind);
+
+    await session.replies.sendMessage(pane.key, { text: 'Why?', images: [createImage('bug')] }, {});
+
+    const event = await waitUntil(async () => (await agent.readEvents())[0]);
+    await Promise.all(listImagePaths(event).map((imagePath) => rm(imagePath)));
+    expect(event).toMatchObject({ text: 'Why?', imagePaths: [expect.stringMatching(/\.png$/)] });
   });
 });
 
 test('the mode button cycles the mode of Claude Code', async () => {
   const { session, pane } = await startAgentSession('claude-code');
 
-  expect(await session.replies.cycleMode(pane.key)).toEqual({ status: 'sent' });
+  expect(await session.replies.cycleMode(pane.key)).toEqual(SENT);
 
   await waitForPane(session, ({ mode }) => mode === 'Edits');
 });
