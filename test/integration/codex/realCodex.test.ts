@@ -10,6 +10,7 @@ import {
   createTextOutput,
   type ModelOutput,
 } from '../../../dev/codex/modelOutputs';
+import { SshError } from '../../../src/services/ssh/SshError';
 import { waitUntil } from '../../support/waitUntil';
 import { createImage, SENT } from '../replies/replyData';
 import { type CodexFixture, startCodexFixture } from './codexFixture';
@@ -43,6 +44,10 @@ describe.each([
     await codex.waitForIdle();
   });
 
+  afterEach(() => {
+    jest.restoreAllMocks();
+  });
+
   afterAll(() => codex.stop());
 
   test('receives a multi-line reply, and the chat shows it with the answer', async () => {
@@ -63,6 +68,20 @@ describe.each([
       await codex.waitForMessage((message) => message.text === `Read ${text}`);
     },
   );
+
+  test.each([
+    ['short', 'send this once, although it wraps in a narrow pane'],
+    ['long', 'Codex abbreviates this paste. '.repeat(50).trim()],
+  ])('receives a %s text once if its Enter is lost and it is sent again', async (_, text) => {
+    await codex.waitForIdle();
+    await codex.pane.runBeforeWrite(2, () => Promise.reject(new SshError('notStarted', 'No link')));
+    expect(await codex.pane.sendText(text)).toMatchObject({ status: 'rejected' });
+
+    await codex.startTurn(text, [createTextOutput(`Read ${text.length} characters`)]);
+
+    expect(await waitForUserMessage(text)).toMatchObject({ text });
+    await codex.waitForMessage((message) => message.text === `Read ${text.length} characters`);
+  });
 
   test('runs an approved command', async () => {
     const command = 'echo "the migration has finished without errors" > approved.log';
