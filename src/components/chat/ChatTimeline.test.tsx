@@ -131,6 +131,7 @@ test('loads the conversation on Try again after a failure', async () => {
 
   files.forEach((text, path) => host.files.set(path, text));
   await pressButton('Try again');
+  await advanceTime();
 
   expect(screen.getByText(PROMPT_STEP.text)).toBeOnTheScreen();
 });

@@ -35,13 +35,13 @@ function createThread(name: string, promptText: string, cwd = DIRECTORY) {
 async function locate(
   terminalTitle: string,
   promptText: string,
-  fields: Partial<PaneSnapshot> = {},
+  { isMenuOpen, ...fields }: Partial<PaneSnapshot> & { isMenuOpen?: boolean } = {},
 ) {
   const screenText = `› ${promptText}\n\n› Ask Codex to do anything\n`;
   const target = {
     multiplexer: { listProcessIds: async () => [] },
     snapshot: { terminalTitle, screenText, path: DIRECTORY, ...fields },
-    pane: {},
+    pane: { isMenuOpen },
   } as unknown as PaneTarget;
   return codexLocator.locateTranscript(await connect(), target);
 }
@@ -63,6 +63,15 @@ test('the screen decides between threads of one name', async () => {
   createThread('Fix', 'second task');
 
   expect(await locate('Fix | api', 'first task')).toMatchObject({ path });
+});
+
+test('the preview of a thread in a menu is no evidence', async () => {
+  createThread('Fix', 'first task');
+  createThread('Fix', 'second task');
+
+  expect(await locate('Fix | api', 'first task', { isMenuOpen: true })).toEqual({
+    status: 'unknown',
+  });
 });
 
 test('a thread of another directory is no candidate', async () => {

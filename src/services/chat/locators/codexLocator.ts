@@ -19,10 +19,14 @@ const CANDIDATE_HEADER = /^(named|other) (\/.*)/;
 
 export const codexLocator: TranscriptLocator = {
   async locateTranscript(transport, target) {
-    const { agentSessionId, terminalTitle, screenText, path: directory } = target.snapshot;
+    const { agentSessionId, terminalTitle, path: directory } = target.snapshot;
     const threadId = validateSessionId(agentSessionId) ?? TITLE_THREAD_ID.exec(terminalTitle)?.[0];
     const threadName = getThreadName(terminalTitle);
-    const isNewThread = isNewThreadScreen(screenText) || target.pane.prompt?.subject === 'trust';
+    const { agentStatus, prompt, isMenuOpen } = target.pane;
+    // A menu can hide the conversation, or show a preview of another thread.
+    const screenText = isMenuOpen ? '' : target.snapshot.screenText;
+    const isNewThread =
+      prompt?.subject === 'trust' || (agentStatus === 'idle' && isNewThreadScreen(screenText));
     if (!threadId && isNewThread) return { status: 'empty' };
 
     const processIds = threadId ? [] : await listProcessArguments(target);

@@ -40,7 +40,8 @@ test.each([
 
 test.each([
   ['a banner and the composer', BANNER + COMPOSER, true],
-  ['a second banner after /clear', SCREEN + BANNER + COMPOSER, true],
+  ['the banner that /status repeats', SCREEN + BANNER + COMPOSER, false],
+  ['a question after the first prompt', `${BANNER}› fix it\n  Which?\n  › 1. Redis`, false],
   ['a conversation', SCREEN, false],
   ['the end of a long answer', `  more text${COMPOSER}`, false],
 ])('tells whether %s is a new thread', (_, screenText, expected) => {

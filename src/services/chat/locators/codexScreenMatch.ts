@@ -1,6 +1,6 @@
 /** A shorter screen line counts only if it is a whole message. */
 const MIN_FRAGMENT_LENGTH = 12;
-const CURSOR_LINE = /^ ?› /;
+const CURSOR_LINE = /^ *›(?: |$)/;
 const CURSOR_OR_BULLET_LINE = /^ ?[›•] /;
 const BANNER_TEXT = '>_ OpenAI Codex';
 
@@ -23,10 +23,10 @@ function normalizeText(text: string): string {
   return text.replace(/[^\p{L}\p{N}]/gu, '');
 }
 
-/** True from the start of a thread until its first message. */
+/** True from the start of a thread until its first message. `/clear` also clears the screen. */
 export function isNewThreadScreen(screenText: string): boolean {
   const lines = getConversationLines(screenText);
-  const bannerIndex = lines.findLastIndex((line) => line.includes(BANNER_TEXT));
+  const bannerIndex = lines.findIndex((line) => line.includes(BANNER_TEXT));
   return (
     bannerIndex >= 0 && !lines.slice(bannerIndex).some((line) => CURSOR_OR_BULLET_LINE.test(line))
   );
