@@ -8,12 +8,14 @@ const GUTTER = spacing.md;
 
 interface ColumnsProps {
   rowGap?: number;
+  /** True where the parent is narrower than the window, as a sidebar is. */
+  isSingle?: boolean;
   children: ReactNode;
 }
 
 /** Stacks its children, or lays them out two to a row in an expanded window. */
-export function Columns({ rowGap = 0, children }: ColumnsProps) {
-  const width = useWidthClass() === 'expanded' ? '50%' : '100%';
+export function Columns({ rowGap = 0, isSingle = false, children }: ColumnsProps) {
+  const width = useWidthClass() === 'expanded' && !isSingle ? '50%' : '100%';
   return (
     <View style={[styles.container, { rowGap }]}>
       {Children.map(children, (child) => (

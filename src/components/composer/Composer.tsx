@@ -1,6 +1,7 @@
 import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { usePane } from '../../hooks/usePane';
 import { useStores } from '../../hooks/useStores';
 import { isReplyTooLong } from '../../services/replies/replyText';
@@ -32,6 +33,7 @@ export function Composer({ hostId, paneKey, onSend }: ComposerProps) {
   const { text, images } = useStore(draftStore, (state) => selectDraft(state, paneKey));
   const pane = usePane(hostId, paneKey);
   const maxHeight = useWindowDimensions().height * MAX_INPUT_HEIGHT_FRACTION;
+  const isShortWindow = useIsShortWindow();
   const { placeholder, sendNote, canSend } = describeComposer(pane);
   const isEmpty = text.trim() === '' && images.length === 0;
 
@@ -57,32 +59,34 @@ export function Composer({ hostId, paneKey, onSend }: ComposerProps) {
           }
         />
       )}
-      <TextInput
-        multiline
-        accessibilityLabel="Message"
-        value={text}
-        onChangeText={(nextText) => updateDraft(paneKey, { text: nextText })}
-        placeholder={placeholder}
-        placeholderTextColor={colors.textSecondary}
-        selectionColor={colors.blue}
-        keyboardAppearance="dark"
-        disableFullscreenUI
-        style={[styles.input, { maxHeight }]}
-      />
       {sendNote !== undefined && !isEmpty && (
         <Text variant="caption" color={colors.amber} aria-live="polite" style={styles.note}>
           {sendNote}
         </Text>
       )}
-      {pane && (
-        <View style={styles.toolbar}>
-          <AttachButton onAttach={attachImage} />
-          <ModeButton pane={pane} />
-          <View style={styles.spacer} />
-          {pane.agentStatus === 'working' && <StopButton pane={pane} />}
-          <SendButton pane={pane} isDisabled={isEmpty || !canSend} onPress={send} />
-        </View>
-      )}
+      <View style={isShortWindow && styles.row}>
+        <TextInput
+          multiline
+          accessibilityLabel="Message"
+          value={text}
+          onChangeText={(nextText) => updateDraft(paneKey, { text: nextText })}
+          placeholder={placeholder}
+          placeholderTextColor={colors.textSecondary}
+          selectionColor={colors.blue}
+          keyboardAppearance="dark"
+          disableFullscreenUI
+          style={[styles.input, isShortWindow && styles.inputInRow, { maxHeight }]}
+        />
+        {pane && (
+          <View style={styles.toolbar}>
+            <AttachButton onAttach={attachImage} />
+            <ModeButton pane={pane} />
+            <View style={styles.spacer} />
+            {pane.agentStatus === 'working' && <StopButton pane={pane} />}
+            <SendButton pane={pane} isDisabled={isEmpty || !canSend} onPress={send} />
+          </View>
+        )}
+      </View>
     </View>
   );
 }
@@ -103,7 +107,9 @@ const styles = StyleSheet.create({
     fontSize: fontSizes.md,
     textAlignVertical: 'top',
   },
-  note: { paddingHorizontal: spacing.lg },
+  row: { flexDirection: 'row', alignItems: 'flex-end' },
+  inputInRow: { flex: 1 },
+  note: { paddingHorizontal: spacing.lg, paddingTop: 10, marginBottom: -6 },
   toolbar: {
     flexDirection: 'row',
     alignItems: 'center',

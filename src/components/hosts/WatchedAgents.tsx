@@ -16,7 +16,7 @@ export function WatchedAgents({ onOpenPane }: { onOpenPane(pane: Pane): void }) 
   const hasBlockedPanes = useBlockedPanes(watchedHostIds).length > 0;
   return (
     <>
-      <BlockedAgentList hostIds={watchedHostIds} showsHostName onOpenPane={onOpenPane} />
+      <BlockedAgentList hostIds={watchedHostIds} spansHosts onOpenPane={onOpenPane} />
       {hasBlockedPanes && <SectionTitle title="All hosts" />}
     </>
   );

@@ -11,7 +11,7 @@ import { OptionChip } from './OptionChip';
 const MAX_LABEL_LENGTHS: Record<number, number> = { 1: 30, 2: 14, 3: 8 };
 
 export function ChoiceChips({ prompt, isCompact, isDisabled, onRespond }: ChipProps) {
-  const options = listOptions(prompt, ['choice', 'approve', 'grant', 'deny']);
+  const options = listOptions(prompt, ['choice']);
   const maxLabelLength = MAX_LABEL_LENGTHS[options.length] ?? 0;
   const fitsInRow = options.every(
     ({ label, description }) => label.length <= maxLabelLength && (isCompact || !description),

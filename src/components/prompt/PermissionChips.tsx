@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { spacing } from '../../theme';
 import { Button } from '../common/Button';
 import { ApprovalButtons } from './ApprovalButtons';
 import type { ChipProps } from './ChipProps';
 import { excerptDetail } from './excerptDetail';
+import { LinkRow } from './LinkRow';
 import { hasApproveOption, listOptions } from './listOptions';
 import { PermissionSheet } from './PermissionSheet';
 
@@ -28,22 +28,11 @@ export function PermissionChips(props: ChipProps) {
         onDeny={() => onRespond({ type: 'deny' })}
         onApprove={canApprove ? approve : undefined}
       />
-      {(hasPreview || hasMoreChoices) && (
-        <View style={styles.links}>
-          {hasPreview && <Button variant="plain" label="View changes" onPress={openSheet} />}
-          {hasMoreChoices && <Button variant="plain" label="More choices" onPress={openSheet} />}
-        </View>
-      )}
+      <LinkRow>
+        {hasPreview && <Button variant="plain" label="View changes" onPress={openSheet} />}
+        {hasMoreChoices && <Button variant="plain" label="More choices" onPress={openSheet} />}
+      </LinkRow>
       {isSheetOpen && <PermissionSheet {...props} onClose={() => setIsSheetOpen(false)} />}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  links: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    marginBottom: -spacing.md,
-  },
-});

@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { useDependencies } from '../../hooks/useDependencies';
 import { useHostSession } from '../../hooks/useHostSession';
 import { useIsReplyEnabled } from '../../hooks/useIsReplyEnabled';
@@ -6,6 +8,7 @@ import type { PromptResponse } from '../../types/agent';
 import type { BlockedPane } from '../../types/pane';
 import { Button } from '../common/Button';
 import { ChoiceChips } from './ChoiceChips';
+import { DeclineLinks } from './DeclineLinks';
 import { MultiSelectChips } from './MultiSelectChips';
 import { PermissionChips } from './PermissionChips';
 import { showReplyResult } from './showReplyResult';
@@ -51,6 +54,10 @@ export function PromptControls({
     );
   }
   if (prompt.kind === 'permission') return <PermissionChips key={prompt.id} {...chipProps} />;
-  if (prompt.isMultiSelect) return <MultiSelectChips key={prompt.id} {...chipProps} />;
-  return <ChoiceChips key={prompt.id} {...chipProps} />;
+  return (
+    <View key={prompt.id}>
+      {prompt.isMultiSelect ? <MultiSelectChips {...chipProps} /> : <ChoiceChips {...chipProps} />}
+      {!isCompact && <DeclineLinks {...chipProps} />}
+    </View>
+  );
 }

@@ -48,7 +48,7 @@ export function PromptDock({ pane, onOpenTerminal }: PromptDockProps) {
 const styles = StyleSheet.create({
   card: {
     flexShrink: 1,
-    marginHorizontal: spacing.xs,
+
     borderColor: applyOpacity(colors.amber, 0.4),
   },
   content: { gap: 10, padding: spacing.md },

@@ -32,12 +32,13 @@ export const BlockedAgentCard = memo(function BlockedAgentCard({
 }: BlockedAgentCardProps) {
   const { prompt } = pane;
   const age = formatAge(prompt.detectedAt, useNow(AGE_UPDATE_INTERVAL_MS));
-  const label = [hostName, pane.locationLabel].filter(Boolean).join(' · ');
   const request = `${getProgramName(pane)} ${describePrompt(prompt).request}`;
   return (
     <Card testID="blocked-agent-card" style={styles.card}>
       <Touchable
-        accessibilityLabel={[label, request, prompt.text, prompt.detail].filter(Boolean).join(', ')}
+        accessibilityLabel={[hostName, pane.locationLabel, request, prompt.text, prompt.detail]
+          .filter(Boolean)
+          .join(', ')}
         accessibilityHint="Opens the agent"
         onPress={() => onOpenPane(pane)}
         style={styles.summary}
@@ -45,8 +46,13 @@ export const BlockedAgentCard = memo(function BlockedAgentCard({
         <View style={styles.header}>
           <AgentIcon agent={pane.agent} />
           <View style={styles.titles}>
+            {hostName !== undefined && (
+              <Text variant="codeCaption" color={colors.blueText} numberOfLines={1}>
+                {hostName}
+              </Text>
+            )}
             <Text variant="strong" numberOfLines={2}>
-              {label}
+              {pane.locationLabel}
             </Text>
             <Text variant="caption">{request}</Text>
           </View>

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
@@ -6,6 +6,7 @@ import { useBlockedPanes } from '../../hooks/useBlockedPanes';
 import { useStores } from '../../hooks/useStores';
 import { colors, spacing } from '../../theme';
 import type { Pane } from '../../types/pane';
+import { Columns } from '../common/Columns';
 import { SectionTitle } from '../common/SectionTitle';
 import { BlockedAgentCard } from './BlockedAgentCard';
 
@@ -13,12 +14,13 @@ const ENTERING_ANIMATION = FadeIn.duration(180);
 
 interface BlockedAgentListProps {
   hostIds: string[];
-  showsHostName?: boolean;
+  /** True on Hosts, where each card names its host and the list has the whole window's width. */
+  spansHosts?: boolean;
   onOpenPane(pane: Pane): void;
 }
 
 /** The "Needs you" section, without horizontal padding. Renders nothing if no agent is blocked. */
-export function BlockedAgentList({ hostIds, showsHostName, onOpenPane }: BlockedAgentListProps) {
+export function BlockedAgentList({ hostIds, spansHosts, onOpenPane }: BlockedAgentListProps) {
   const panes = useBlockedPanes(hostIds);
   const hosts = useStore(useStores().hostStore, (state) => state.hosts);
   if (panes.length === 0) return null;
@@ -27,24 +29,18 @@ export function BlockedAgentList({ hostIds, showsHostName, onOpenPane }: Blocked
   return (
     <View>
       <SectionTitle title="Needs you" color={colors.amber} count={panes.length} />
-      <View style={styles.cards}>
+      <Columns rowGap={spacing.sm} isSingle={!spansHosts}>
         {panes.map((pane, index) => (
           <Animated.View key={pane.key} entering={ENTERING_ANIMATION}>
             <BlockedAgentCard
               pane={pane}
-              hostName={
-                showsHostName ? hosts.find(({ id }) => id === pane.hostId)?.name : undefined
-              }
+              hostName={spansHosts ? hosts.find(({ id }) => id === pane.hostId)?.name : undefined}
               layoutKey={promptIds.slice(0, index).join()}
               onOpenPane={onOpenPane}
             />
           </Animated.View>
         ))}
-      </View>
+      </Columns>
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  cards: { gap: spacing.sm },
-});

@@ -2,7 +2,7 @@ import type { PromptContent } from '../../types/agent';
 import { createPrompt } from './screen/createPrompt';
 import { cleanLine, removeEmptyLines } from './screen/screenLines';
 
-const DETAIL_LINE_COUNT = 12;
+const DETAIL_LINE_COUNT = 6;
 const MAX_LINE_LENGTH = 300;
 
 /** Describes a dialog that no parser understands by the last lines of its screen. */

@@ -1,9 +1,10 @@
 import { Image, StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '../../../theme';
-import type { OutgoingMessage, ReplyRejectionReason } from '../../../types/reply';
+import type { OutgoingMessage } from '../../../types/reply';
 import { Button } from '../../common/Button';
 import { Text } from '../../common/Text';
+import { REJECTION_TEXTS } from '../../prompt/rejectionTexts';
 import type { Expansion } from './Expansion';
 import { StatusLabel, type StatusLabelProps } from './StatusLabel';
 import { UserBubble } from './UserBubble';
@@ -11,15 +12,6 @@ import { UserBubble } from './UserBubble';
 const THUMBNAIL_SIZE = 88;
 const PROGRESS_WIDTH = 120;
 
-const REJECTION_TEXTS: Record<ReplyRejectionReason, string> = {
-  promptChanged: 'The prompt changed before this arrived.',
-  inputBoxUnavailable: 'The agent is not taking text right now.',
-  inputNotEmpty: 'An earlier text is still in the agent’s input box. Clear it in the terminal.',
-  conflict: 'Another reply came first.',
-  disconnected: 'There was no connection to the host.',
-  textTooLong: 'The message is over 100 KB.',
-  uploadFailed: 'The image could not be uploaded.',
-};
 const UNKNOWN_TEXT = 'It may have arrived. Check the terminal before you send it again.';
 
 export interface OutgoingActions {

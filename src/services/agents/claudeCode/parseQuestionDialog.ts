@@ -84,7 +84,9 @@ export function parseQuestionDialog(lines: string[], list: OptionList): Dialog |
   );
   const hasPreview = rows[0]?.lines[0]?.includes(' ┌─') ?? false;
   const textIndex = hasPreview ? -1 : findTextRowIndex(rows);
-  const options = rows.map((row, index) => {
+  const options = rows.map((row, index): PromptOption => {
+    // The row below the second rule, "Chat about this", declines the question.
+    if (row.isBelowRule) return { label: joinWords(row.lines), role: 'deny' };
     if (hasPreview) return parsePreviewRow(row);
     return index === textIndex ? parseTextRow(row) : parseChoiceRow(row, paneWidth);
   });

@@ -27,7 +27,7 @@ test('separates wrapped labels from their descriptions', () => {
       },
       { label: 'Virginia', description: 'Far away' },
       { label: 'Type something.', role: 'text' },
-      { label: 'Chat about this', role: 'choice' },
+      { label: 'Chat about this', role: 'deny' },
     ],
   });
 });
