@@ -8,6 +8,11 @@ import type { Pane } from '../../src/types/pane';
 import { createHost, MemoryHostRepository } from './MemoryHostRepository';
 import { waitUntil } from './waitUntil';
 
+export type FixtureLogin = Pick<
+  SshdFixture,
+  'hostname' | 'port' | 'username' | 'privateKey' | 'hostKeyFingerprint'
+>;
+
 interface FixtureSessionOptions {
   /** The port of a proxy in front of the fixture. */
   port?: number;
@@ -16,7 +21,7 @@ interface FixtureSessionOptions {
 
 /** Creates a closed session that uses the real transport and trusts the fixture's host key. */
 export function createFixtureSession(
-  fixture: SshdFixture,
+  fixture: FixtureLogin,
   { port = fixture.port, startDir }: FixtureSessionOptions = {},
 ): HostSession {
   const { hostname, username, privateKey, hostKeyFingerprint } = fixture;
