@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { MAX_REPLY_BYTES } from '../constants/limits';
 import type { Draft, OutgoingMessage } from '../types/reply';

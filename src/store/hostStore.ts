@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import type { TaskQueue } from '../services/common/createTaskQueue';
 import type { Host, KnownHostKey, MultiplexerKind } from '../types/host';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { clampFontSize } from '../services/terminal/clampFontSize';
 import type { Settings } from '../types/settings';

@@ -38,6 +38,15 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
     expect(sources.filter((source) => /^\/(dev|test|bench)\//.test(source))).toEqual([]);
   });
 
+  // Metro resolves `zod` to the ES modules, but `zod/mini` and the form resolver's import to CommonJS.
+  test('holds one copy of zod, which takes importing it as zod/v4', () => {
+    expect(sources.filter((source) => source.includes('/zod/v4/core/core.'))).toHaveLength(1);
+  });
+
+  test('does not hold the index of date-fns, which evaluates every function at launch', () => {
+    expect(sources.filter((source) => source.includes('/date-fns/index.'))).toEqual([]);
+  });
+
   test('holds nothing from react-native-web', () => {
     expect(sources.filter((source) => source.includes('/react-native-web/'))).toEqual([]);
   });

@@ -1,4 +1,7 @@
-import { format, isSameDay, isSameYear, subDays } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isSameDay } from 'date-fns/isSameDay';
+import { isSameYear } from 'date-fns/isSameYear';
+import { subDays } from 'date-fns/subDays';
 
 import type { ChatContent, ChatMessage, TranscriptContent, UserMessage } from '../../types/chat';
 import type { OutgoingMessage } from '../../types/reply';

@@ -1,4 +1,5 @@
-import { formatDistanceStrict, minutesToMilliseconds } from 'date-fns';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import { useEffect, useState } from 'react';
 
 import { useBlockedPanes } from '../../hooks/useBlockedPanes';

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { useBlockingTask } from '../../hooks/useBlockingTask';

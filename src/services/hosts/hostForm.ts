@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import type { Host, SshKey } from '../../types/host';
 import type { HostInput } from '../../types/hostInput';

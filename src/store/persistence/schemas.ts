@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { MAX_FONT_SIZE, MIN_FONT_SIZE } from '../../constants/limits';
 import { MULTIPLEXER_KINDS, type Host, type KnownHostKey, type SshKey } from '../../types/host';

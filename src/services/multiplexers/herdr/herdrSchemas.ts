@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { LOCAL_ID_PATTERN } from './herdrIds';
 
