@@ -48,7 +48,6 @@ export class TerminalSession {
   private size: TerminalSize | undefined;
   private unsubscribe: (() => void) | undefined;
   private hasAttached = false;
-  private shouldTakeOver = false;
   private isPaused = false;
 
   constructor(
@@ -62,7 +61,6 @@ export class TerminalSession {
     this.unsubscribe?.();
     this.unsubscribe = isActive ? this.context.subscribe(() => this.synchronize()) : undefined;
     this.synchronize();
-    if (!isActive) this.shouldTakeOver = false;
   }
 
   /** An undefined `size` means that the display is gone. */
@@ -92,25 +90,24 @@ export class TerminalSession {
 
   /** Leaves an end status. From `inUse`, this disconnects the other client. */
   attachAgain(): void {
-    this.shouldTakeOver = this.end?.status === 'inUse';
+    const shouldTakeOver = this.end?.status === 'inUse';
     this.end = undefined;
-    this.synchronize();
+    this.synchronize(shouldTakeOver);
   }
 
-  private synchronize(): void {
+  private synchronize(shouldTakeOver = false): void {
     const isActive = this.unsubscribe !== undefined && !this.context.isClosed();
     const transport = this.context.getTransport();
     const attach = transport ? this.resolveTarget(transport) : 'unavailable';
 
-    if (this.attempt && this.attempt.transport !== transport) {
-      // After a lost link, the client that still holds the pane is this device's own.
-      this.shouldTakeOver = this.attempt.attachment !== undefined;
-      this.detach();
-    }
+    if (this.attempt?.transport !== transport) this.detach();
     if (this.end?.status === 'failed' && this.end.transport !== transport) this.end = undefined;
 
-    if (!isActive || !transport || !this.size || typeof attach === 'string') this.detach();
-    else if (!this.attempt && !this.end) void this.attach(attach, transport, this.size);
+    if (!isActive || !transport || !this.size || typeof attach === 'string') {
+      this.detach();
+    } else if (!this.attempt && !this.end) {
+      void this.attach(attach, transport, { size: this.size, shouldTakeOver });
+    }
 
     const status = attach === 'closed' ? 'paneClosed' : this.getStatus();
     if (status !== this.store.getState().status) this.store.setState({ status });
@@ -134,11 +131,10 @@ export class TerminalSession {
       target.multiplexer.attachTerminal(target.pane.id, options, listener);
   }
 
-  private async attach(attach: Attach, transport: SshTransport, size: TerminalSize) {
+  private async attach(attach: Attach, transport: SshTransport, options: AttachOptions) {
     const attempt: AttachAttempt = { transport };
     this.attempt = attempt;
     try {
-      const options = { size, shouldTakeOver: this.shouldTakeOver };
       attempt.attachment = await attach(options, this.createListener(attempt));
     } catch (error) {
       const isPaneClosed = error instanceof MultiplexerError && error.code === 'paneNotFound';
@@ -147,10 +143,9 @@ export class TerminalSession {
 
     const { attachment } = attempt;
     if (this.attempt !== attempt) return attachment.close();
-    if (this.size && this.size !== size) attachment.resize(this.size);
+    if (this.size && this.size !== options.size) attachment.resize(this.size);
     if (this.isPaused) attachment.pause();
     this.hasAttached = true;
-    this.shouldTakeOver = false;
     this.display.setHostScrolling(attachment.scroll !== undefined);
     this.synchronize();
   }
