@@ -113,6 +113,33 @@ describe('on a request', () => {
     expect(body.trimEnd()).toBe(`screen\t${changedPane.paneId}\tstreamed text`);
   });
 
+  test.each([
+    ['◦ Working (59s • esc to interrupt)', '• Working (1m 00s • esc to interrupt)'],
+    ['✢ Thinking… (5s · ↓ 1.2k tokens)', '* Thinking… (8s · ↓ 1.9k tokens)'],
+    ['⏺ Bash(npm test)', '  Bash(npm test)'],
+  ])("does not send a working agent's animation from '%s'", async (line, nextLine) => {
+    const pane = await startRecorderPane(fixture, NEW_SESSION);
+    await pane.draw(line, 'manual mode on · esc to interrupt');
+    const { sendRequest } = await startScript();
+
+    await pane.draw(nextLine, 'manual mode on · esc to interrupt');
+
+    expect((await sendRequest()).body).toBe('');
+  });
+
+  test.each([
+    ['text', '2 tests passed', 'manual mode on · esc to interrupt'],
+    ['mode', '1 tests passed', 'plan mode on · esc to interrupt'],
+  ])("sends a working agent's new %s", async (_name, line, footer) => {
+    const pane = await startRecorderPane(fixture, NEW_SESSION);
+    await pane.draw('1 tests passed', 'manual mode on · esc to interrupt');
+    const { sendRequest } = await startScript();
+
+    await pane.draw(line, footer);
+
+    expect((await sendRequest()).body).toContain(`${line}\r${footer}`);
+  });
+
   test('sends a heartbeat if nothing changed', async () => {
     await startRecorderPane(fixture, NEW_SESSION);
     const { sendRequest } = await startScript();

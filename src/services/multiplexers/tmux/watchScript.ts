@@ -9,6 +9,8 @@ const DIALOG_HINT_PATTERN =
   'esc to cancel|esc back|enter to (confirm|select|submit)|enter (send|continue)|to answer|(❯|›) [0-9]+[.] ';
 const WORKING_HINT_PATTERN = 'esc to interrupt';
 const DIALOG_HINT_LINE_COUNT = 12;
+/** In a screen record: the symbols that start a line, and a timer with the counters that follow it. */
+const ANIMATION_PATTERN = `[\\t\\r][^0-9A-Za-z]*|[(]([0-9]+[hms]|${WORKING_HINT_PATTERN})[^\\r]*`;
 
 /**
  * Sets `now` and `active_panes`, the panes of windows that had output since the time `$1`. Marks the
@@ -43,15 +45,16 @@ print_tree_changes() {
   [ "$agent_panes" != "$previous_agent_panes" ] || return 0
   for pane_id in $previous_agent_panes; do
     case $agent_panes$IFS in *"$pane_id$IFS"*) continue ;; esac
-    unset "screen_\${pane_id#%}" "signature_\${pane_id#%}"
+    unset "content_\${pane_id#%}" "signature_\${pane_id#%}"
     printf 'remove\\tscreen\\t%s\\n' "$pane_id"
   done
 }`;
 
 /**
- * Prints three lines for each screen record: the pane's number, a signature and the record. The
- * signature of a dialog is its text without whatever animates: symbols, the working line and the
- * countdown. Any other screen has one of two signatures, so spinners and streamed text leave it equal.
+ * Prints four lines for each screen record: the pane's number, a signature, the content and the
+ * record. The signature of a dialog is its text without whatever animates: symbols, the working line
+ * and the countdown. Any other screen has one of two signatures, so spinners and streamed text leave
+ * it equal. The content is the record, without the animations of a working agent.
  */
 const ADD_SIGNATURES_FUNCTION = `
 add_signatures() {
@@ -67,18 +70,20 @@ add_signatures() {
       gsub(/deny this request in [0-9:]*|[^!-~]+/, "", text)
       state = "dialog" text
     }
-    print substr($2, 2) + 0; print state; print
+    content = $0
+    if (state == "working") gsub(/${ANIMATION_PATTERN}/, " ", content)
+    print substr($2, 2) + 0; print state; print content; print
   }'
 }`;
 
 /**
  * Captures the agent panes that are active or new. Prints a screen if its signature changed, and
- * with the argument `all` if it changed in any way. The last values sent are kept in the variables
- * `screen_NUMBER` and `signature_NUMBER`, since POSIX sh has no arrays.
+ * with the argument `all` if its content changed. The last values sent are kept in the variables
+ * `content_NUMBER` and `signature_NUMBER`, since POSIX sh has no arrays.
  */
 const PRINT_SCREEN_CHANGES_FUNCTION = `
 print_screen_changes() {
-  mode=$1 pane_ids='' previous_screen='' previous_signature=''
+  mode=$1 pane_ids='' previous_content='' previous_signature=''
   for pane_id in $agent_panes; do
     case $active_panes in
       *"$pane_id "*) ;;
@@ -89,22 +94,23 @@ print_screen_changes() {
   [ -n "$pane_ids" ] || return 0
   # shellcheck disable=SC2046,SC2086 # One argument for each line.
   set -- $(capture_screens $pane_ids | add_signatures)
-  while [ $# -ge 3 ]; do
-    eval "previous_signature=\\$signature_$1 previous_screen=\\$screen_$1"
-    if [ "$2" != "$previous_signature" ] || { [ "$mode" = all ] && [ "$3" != "$previous_screen" ]; }
+  while [ $# -ge 4 ]; do
+    eval "previous_signature=\\$signature_$1 previous_content=\\$content_$1"
+    if [ "$2" != "$previous_signature" ] || { [ "$mode" = all ] && [ "$3" != "$previous_content" ]; }
     then
-      eval "signature_$1=\\$2 screen_$1=\\$3"
-      printf '%s\\n' "$3"
+      eval "signature_$1=\\$2 content_$1=\\$3"
+      printf '%s\\n' "$4"
       has_printed=1
     fi
-    shift 3
+    shift 4
   done
 }`;
 
 /**
- * Takes the arguments of `SNAPSHOT_PRELUDE`. A request sends every change. A poll sends only what
- * cannot wait: a changed layout or signature. An agent updates its title and state file around the
- * time that it draws, so the tree is read together with such a screen and again on the next poll.
+ * Takes the arguments of `SNAPSHOT_PRELUDE`. A request sends every change other than an animation.
+ * A poll sends only what cannot wait: a changed layout or signature. An agent updates its title and
+ * state file around the time that it draws, so the tree is read together with such a screen and again
+ * on the next poll.
  */
 export const WATCH_SCRIPT: TmuxScript = {
   name: 'tmux-watch',
