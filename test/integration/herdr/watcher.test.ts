@@ -37,6 +37,23 @@ describe('events', () => {
     expect(getPane(paneId)?.screenText).toContain('Esc to cancel');
   });
 
+  test('keeps every screen current when events and polls alternate', async () => {
+    const host = await HerdrTestHost.start();
+    const [firstId, secondId] = [await host.createAgentPane(), await host.createAgentPane()];
+    await host.showText(secondId, 'old');
+    const { watcher, getPane, waitForBlocked } = await startWatcher(host);
+    await waitForSubscription(host, 2);
+
+    await host.showText(firstId, 'Esc to cancel');
+    await waitForBlocked(firstId);
+    expect(getPane(secondId)?.screenText).toMatch(/^old\n/);
+
+    await host.showText(secondId, ' new');
+    await watcher.refresh();
+    expect(getPane(firstId)?.screenText).toMatch(/^Esc to cancel\n/);
+    expect(getPane(secondId)?.screenText).toMatch(/^old new\n/);
+  });
+
   test('watches every session on the one channel', async () => {
     const host = await HerdrTestHost.start();
     const workSession = await host.herdr.startSession('work');

@@ -14,6 +14,7 @@ import { WATCHER_SCRIPT } from './watcherScript';
 const KEY_NAMES: Partial<Record<KeyName, string>> = {
   ShiftTab: 'shift+tab',
   ShiftLeft: 'shift+left',
+  CtrlU: 'ctrl+u',
 };
 
 /** Builds the remote commands of one connection. */

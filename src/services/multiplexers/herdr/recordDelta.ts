@@ -1,5 +1,8 @@
 import { MAX_EXEC_OUTPUT_BYTES } from '../../../constants/limits';
 
+/** Stands for all previous screen records, which spares the host from comparing them. */
+export const COPY_SCREENS_LINE = 'copy screens';
+
 /**
  * Defines `print_delta PREVIOUS CURRENT`. It prints the lines of `CURRENT`, with each run of lines
  * that `PREVIOUS` contains replaced by `copy START_INDEX COUNT`.
@@ -18,6 +21,19 @@ print_delta() {
     END { end_run() }'
 }`;
 
+function expandLine(line: string, previousRecords: string[]): string[] | undefined {
+  if (line === COPY_SCREENS_LINE) {
+    return previousRecords.filter((record) => record.startsWith('screen '));
+  }
+  const run = /^copy (\d+) (\d+)$/.exec(line);
+  if (!run) return [line];
+  const startIndex = Number(run[1]);
+  const endIndex = startIndex + Number(run[2]);
+  return endIndex > previousRecords.length
+    ? undefined
+    : previousRecords.slice(startIndex, endIndex);
+}
+
 /**
  * Applies the output of `print_delta`. Returns no records, which parse as malformed output, if the
  * delta refers to records that do not exist or expands beyond `MAX_EXEC_OUTPUT_BYTES`.
@@ -27,14 +43,8 @@ export function applyRecordDelta(previousRecords: string[], delta: string): stri
   let totalLength = 0;
   for (const line of delta.split('\n')) {
     if (line === '') continue;
-    let addedRecords = [line];
-    const run = /^copy (\d+) (\d+)$/.exec(line);
-    if (run) {
-      const startIndex = Number(run[1]);
-      const endIndex = startIndex + Number(run[2]);
-      if (endIndex > previousRecords.length) return [];
-      addedRecords = previousRecords.slice(startIndex, endIndex);
-    }
+    const addedRecords = expandLine(line, previousRecords);
+    if (!addedRecords) return [];
     for (const record of addedRecords) {
       records.push(record);
       totalLength += record.length;

@@ -1,5 +1,5 @@
 import { RUN_WATCHER_FUNCTION } from '../watcherLoop';
-import { PRINT_DELTA_FUNCTION } from './recordDelta';
+import { COPY_SCREENS_LINE, PRINT_DELTA_FUNCTION } from './recordDelta';
 import { SNAPSHOT_FUNCTIONS } from './snapshotScript';
 
 const SERVER_EVENT_TYPES = [
@@ -66,27 +66,34 @@ export const WATCHER_SCRIPT = String.raw`${SNAPSHOT_FUNCTIONS}
 ${PRINT_DELTA_FUNCTION}
 ${SUBSCRIPTION_FUNCTIONS}
 ${RUN_WATCHER_FUNCTION}
-print_changes() {
-  previous_agents=${'$'}{agents:-none} previous_records=$records
-  trees=$(print_trees "$header")
-  agents=$(list_agents "$trees")
-  screens=$(
-    [ -z "$screens" ] || printf '%s\n' "$screens"
-    printf '%s\n' "$agents" | grep -vxF -e "$previous_agents" | print_screens
-  )
-  records=$(printf '%s\n' "$header" "$trees" "$screens")
+newline='
+'
+read_tree() {
+  previous_tree=$tree previous_agents=${'$'}{agents:-none}
+  tree=$header$newline$(print_trees "$header")
+  agents=$(list_agents "$tree")
   update_subscriptions
-  [ "$records" != "$previous_records" ] && print_delta "$previous_records" "$records"
 }
 handle_request() {
   [ "$closed_generation" != "$generation" ] || subscribed_targets=
   select_binary
-  header=$(print_header) agents='' screens=''
-  print_changes
+  header=$(print_header) previous_records=$tree$newline$screens
+  read_tree
+  screens=$(printf '%s\n' "$agents" | print_screens)
+  records=$tree$newline$screens
+  [ "$records" = "$previous_records" ] || print_delta "$previous_records" "$records"
+}
+print_event_changes() {
+  read_tree
+  [ "$tree" != "$previous_tree" ] || return 1
+  new_screens=$(printf '%s\n' "$agents" | grep -vxF -e "$previous_agents" | print_screens)
+  screens=$screens$newline$new_screens
+  print_delta "$previous_tree" "$tree"
+  printf '%s\n' '${COPY_SCREENS_LINE}' "$new_screens"
 }
 handle_notification() {
   case $1 in
-    'notify read') is_read_queued=; print_changes; return ;;
+    'notify read') is_read_queued=; print_event_changes; return ;;
     "notify closed $generation") closed_generation=$generation ;;
     'notify event') [ -n "$is_read_queued" ] || echo notify read >&3; is_read_queued=1 ;;
   esac
