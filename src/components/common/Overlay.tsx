@@ -1,9 +1,10 @@
 import { Portal } from '@gorhom/portal';
-import type { ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
 import { useBackHandler } from '../../hooks/useBackHandler';
+import { useOverlayStack } from './OverlayProvider';
 
 const FADE_DURATION_MS = 120;
 
@@ -18,11 +19,16 @@ interface OverlayProps {
  * updates one commit late, so the state of a text input must live inside `children`.
  */
 export function Overlay({ onClose, children }: OverlayProps) {
+  const id = useId();
+  const isCovered = useOverlayStack(id);
   useBackHandler(onClose);
   return (
     <Portal>
       <Animated.View
-        aria-modal
+        // The portal host adds no keys, so an overlay would inherit the views of one that closed.
+        key={id}
+        aria-modal={!isCovered}
+        importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
         role="dialog"
         entering={FadeIn.duration(FADE_DURATION_MS)}
         exiting={FadeOut.duration(FADE_DURATION_MS)}
