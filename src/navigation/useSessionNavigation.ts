@@ -1,10 +1,12 @@
-import { CommonActions } from '@react-navigation/native';
+import { CommonActions, usePreventRemove } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-import { useBackHandler } from '../hooks/useBackHandler';
 import type { Pane } from '../types/pane';
 import { getDefaultDetail } from './getDefaultDetail';
 import type { SessionDetail, StackScreenProps } from './routes';
+
+/** The actions of Android's back button and of the iOS back swipe. */
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 /**
  * On a phone a chat or terminal is pushed as another Session route; beside a sidebar it replaces
@@ -12,7 +14,7 @@ import type { SessionDetail, StackScreenProps } from './routes';
  */
 export function useSessionNavigation(
   { navigation, route }: StackScreenProps<'Session'>,
-  { isSplit, isFocused }: { isSplit: boolean; isFocused: boolean },
+  { isSplit }: { isSplit: boolean },
 ) {
   const { hostId, detail } = route.params;
 
@@ -39,7 +41,12 @@ export function useSessionNavigation(
     if (getPreviousParams()) navigation.goBack();
     else navigation.setParams({ detail: undefined });
   }
-  useBackHandler(closeDetail, isFocused && !isSplit && detail !== undefined);
+
+  // With no tree in a route below, the system's back action would leave the session instead.
+  usePreventRemove(!isSplit && detail !== undefined && !getPreviousParams(), ({ data }) => {
+    if (BACK_ACTION_TYPES.includes(data.action.type)) closeDetail();
+    else navigation.dispatch(data.action);
+  });
 
   /** Moves between a pane's chat and its terminal without growing the stack at each step. */
   function switchView(nextDetail: SessionDetail) {

@@ -28,7 +28,7 @@ export function SessionScreen(props: StackScreenProps<'Session'>) {
   const untrustedHostKey = useSessionState(hostId, (state) => state.untrustedHostKey);
   const isFocused = useIsFocused();
   const { isSplit, sidebarWidth } = useSessionLayout(detail?.view === 'terminal');
-  const actions = useSessionNavigation(props, { isSplit, isFocused });
+  const actions = useSessionNavigation(props, { isSplit });
 
   useEffect(() => sessionManager.openSession(hostId), [sessionManager, hostId]);
   const openPaneKey = isFocused ? detail?.paneKey : undefined;
