@@ -113,6 +113,14 @@ test('the back button of Android leaves the app and not the screen under the loc
   expect(screen.getByText('New host', { includeHiddenElements: true })).toBeTruthy();
 });
 
+test('unmounting withdraws the preview protection, so that a new activity can request it', async () => {
+  const { deviceControls } = await renderLockedApp('success');
+
+  screen.unmount();
+
+  expect(deviceControls.isPreviewProtectionEnabled).toBe(false);
+});
+
 test('the file picker does not lock the app', async () => {
   const { filePicker, setVisibility } = await renderLockedApp('success');
   await openTab('Keys');

@@ -14,7 +14,11 @@ export function AppLock({ children }: { children: ReactNode }) {
   const isHidden = useStore(lockStore, (state) => state.isLocked || state.isCovered);
 
   useEffect(() => {
-    deviceControls.setPreviewProtection(isLockEnabled);
+    if (!isLockEnabled) return;
+    deviceControls.setPreviewProtection(true);
+    // Android can replace the activity and remount the app. The new window needs its own flag,
+    // which expo-screen-capture sets only if the earlier request was withdrawn.
+    return () => deviceControls.setPreviewProtection(false);
   }, [deviceControls, isLockEnabled]);
 
   return (
