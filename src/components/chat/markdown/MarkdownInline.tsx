@@ -68,6 +68,13 @@ const styles = StyleSheet.create({
   strong: { fontWeight: '700' },
   em: { fontStyle: 'italic' },
   del: { textDecorationLine: 'line-through' },
-  code: { fontFamily: fonts.mono, fontSize: fontSizes.sm, backgroundColor: colors.background },
+  code: {
+    fontFamily: fonts.mono,
+    fontSize: fontSizes.sm,
+    // Android falls back to the system font for an inherited weight or style that the family lacks.
+    fontWeight: 'normal',
+    fontStyle: 'normal',
+    backgroundColor: colors.background,
+  },
   link: { color: colors.blueText, textDecorationLine: 'underline' },
 });
