@@ -3,6 +3,13 @@ import { normalizeScreen } from '../../src/services/multiplexers/screenGuard';
 const INPUT_BOX_LINE_COUNT = 5;
 const DIALOG_HINT_LINE_COUNT = 2;
 
+function hasNotice(screenText: string): boolean {
+  const lines = screenText.split('\n');
+  const upperRuleIndex = lines.flatMap((line, index) => (line.startsWith('─') ? index : [])).at(-2);
+  const hintLines = lines.slice(0, upperRuleIndex ?? 0).slice(-2);
+  return /esc +to +cancel *$/i.test(hintLines.join(' ')) && hintLines.at(-1)?.trim() !== '';
+}
+
 /** Does what the host's `check_guard` does, with the arguments of `formatGuardArguments`. */
 export function checkGuard(
   screenText: string,
@@ -14,6 +21,7 @@ export function checkGuard(
   const lines = screen.split('\n');
   return (
     lines.slice(-INPUT_BOX_LINE_COUNT).some((line) => new RegExp(first).test(line)) &&
-    !lines.slice(-DIALOG_HINT_LINE_COUNT).some((line) => new RegExp(second, 'i').test(line))
+    !lines.slice(-DIALOG_HINT_LINE_COUNT).some((line) => new RegExp(second, 'i').test(line)) &&
+    !hasNotice(screenText)
   );
 }

@@ -4,20 +4,45 @@ import type { WriteGuard } from '../../types/paneWrite';
 export const WRITE_EXIT_CODES = { invalidArgument: 2, screenChanged: 10, conflict: 11 } as const;
 
 /**
- * Defines `check_guard GUARD_TYPE FIRST SECOND`, which reads a screen on standard input and takes
- * the arguments of `formatGuardArguments`. Its `sed` program must agree with `normalizeScreen`.
+ * Defines `has_notice`, which reads a screen on standard input. Claude Code draws some dialogs above
+ * its input box, where they take Enter. Their key hint, which may wrap, then touches the box's upper
+ * rule, the last rule but one. An empty line separates that rule from a message.
  */
-export const CHECK_GUARD_FUNCTION = String.raw`
+const HAS_NOTICE_FUNCTION = String.raw`
+has_notice() {
+  LC_ALL=C awk '
+    /^─/ {
+      is_above_upper_rule = is_above_lower_rule
+      is_above_lower_rule = tolower(earlier_line " " previous_line) ~ /esc +to +cancel *$/ &&
+        previous_line ~ /[^ ]/
+    }
+    { earlier_line = previous_line; previous_line = $0 }
+    END { exit !is_above_upper_rule }'
+}`;
+
+/**
+ * Defines `check_guard GUARD_TYPE FIRST SECOND`, which reads a screen on standard input and takes
+ * the arguments of `formatGuardArguments`. `normalize_screen` must agree with `normalizeScreen`.
+ *
+ * A prompt's block must be the end of the screen. An input box's pattern must match one of the last
+ * 5 lines, and the dialog pattern none of the last 2.
+ */
+export const CHECK_GUARD_FUNCTION = String.raw`${HAS_NOTICE_FUNCTION}
+normalize_screen() {
+  LC_ALL=C sed -e 's/ *$//' -e '/^$/d' -e 's/\(deny this request in\) [0-9:]*/\1/'
+}
 check_guard() {
-  screen=$(LC_ALL=C sed -e 's/ *$//' -e '/^$/d' -e 's/\(deny this request in\) [0-9:]*/\1/')
   newline='
 '
   [ -n "$2" ] || return 1
   if [ "$1" = prompt ]; then
-    case $newline$screen in *"$newline$2") return 0 ;; *) return 1 ;; esac
+    case $newline$(normalize_screen) in *"$newline$2") return 0 ;; *) return 1 ;; esac
   fi
+  raw_screen=$(cat)
+  screen=$(printf '%s\n' "$raw_screen" | normalize_screen)
   printf '%s\n' "$screen" | tail -n 5 | grep -Eq -e "$2" &&
-    ! printf '%s\n' "$screen" | tail -n 2 | grep -Eiq -e "$3"
+    ! printf '%s\n' "$screen" | tail -n 2 | grep -Eiq -e "$3" &&
+    ! printf '%s\n' "$raw_screen" | has_notice
 }`;
 
 export function formatGuardArguments(guard: WriteGuard): [string, string, string] {
