@@ -10,7 +10,11 @@ import type { PaneLocation } from './DemoMultiplexer';
 import { runWatcher } from './runWatcher';
 import { formatPaneId, formatRecordChanges, readTmuxRecords } from './tmuxRecords';
 
-const KEYS_BY_TMUX_NAME: Record<string, KeyName> = { BTab: 'ShiftTab', 'S-Left': 'ShiftLeft' };
+const KEYS_BY_TMUX_NAME: Record<string, KeyName> = {
+  BTab: 'ShiftTab',
+  'S-Left': 'ShiftLeft',
+  'C-u': 'CtrlU',
+};
 
 /** `args` are the arguments after the binary path and the pane id. */
 type PaneHandler = (location: PaneLocation, args: string[]) => Partial<ExecResult> | void;

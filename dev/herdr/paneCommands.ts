@@ -20,6 +20,7 @@ const TMUX_KEY_NAMES = new Map([
   ),
   ['shift+tab', 'BTab'],
   ['shift+left', 'S-Left'],
+  ['ctrl+u', 'C-u'],
 ]);
 
 function getTmuxKeyName(herdrKeyName: string): string {

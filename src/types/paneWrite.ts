@@ -1,7 +1,17 @@
 export type Digit = '1' | '2' | '3' | '4' | '5' | '6' | '7' | '8' | '9';
 
 export type KeyName =
-  Digit | 'Enter' | 'Escape' | 'Tab' | 'ShiftTab' | 'Up' | 'Down' | 'Left' | 'Right' | 'ShiftLeft';
+  | Digit
+  | 'Enter'
+  | 'Escape'
+  | 'Tab'
+  | 'ShiftTab'
+  | 'Up'
+  | 'Down'
+  | 'Left'
+  | 'Right'
+  | 'ShiftLeft'
+  | 'CtrlU';
 
 /** A condition on the pane's screen, which the host checks in the command that writes. */
 export type WriteGuard =

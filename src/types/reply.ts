@@ -5,7 +5,7 @@ export type ReplyRejectionReason =
   | 'inputBoxUnavailable'
   /** Another reply to the pane is running or came first, or the pane's input is disabled. */
   | 'conflict'
-  /** The input box holds part of an earlier message, which no key can clear safely. */
+  /** The input box holds an earlier message together with other text, or could not be cleared. */
   | 'inputNotEmpty'
   | 'disconnected'
   | 'textTooLong'

@@ -6,9 +6,10 @@ import type { SessionContext } from '../session/SessionContext';
 import { answerPrompt, dismissPrompt } from './answerPrompt';
 import type { PaneWriter } from './PaneWriter';
 import { createKeyStep, planTextStep } from './planPromptStep';
+import { prepareInputBox } from './prepareInputBox';
 import { ReplyRejectedError } from './replyErrors';
 import { isSlashCommand, padPlainText, padTextEnd } from './replyText';
-import { countPastedParts, type Message, type UnsubmittedMessage } from './unsubmittedMessage';
+import type { Message, UnsubmittedMessage } from './unsubmittedMessage';
 import { uploadImages } from './uploadImages';
 
 type ProgressListener = (fraction: number) => void;
@@ -73,19 +74,10 @@ export class MessageSender {
 
   private async submitMessage(writer: PaneWriter, message: Message): Promise<void> {
     const paneKey = writer.target.pane.key;
-    const inputText = await writer.readInputBox();
-    if (writer.screen.prompt) throw new ReplyRejectedError('inputBoxUnavailable');
-
     const earlier = this.unsubmittedMessages.get(paneKey);
-    const pastedCount = earlier ? countPastedParts(earlier, inputText) : 0;
-    const isRetry =
-      earlier?.text === message.text && isEqual(earlier.imagePaths, message.imagePaths);
-    if (pastedCount === 'mixed' || (pastedCount > 0 && !isRetry)) {
-      throw new ReplyRejectedError('inputNotEmpty');
-    }
+    const { previousInputText, pastedCount } = await prepareInputBox(writer, message, earlier);
 
-    const current =
-      earlier && pastedCount > 0 ? earlier : { ...message, previousInputText: inputText };
+    const current = { ...message, previousInputText };
     this.unsubmittedMessages.set(paneKey, current);
     for (const text of listPastes(current).slice(pastedCount)) {
       await writer.writeToInputBox({ input: { type: 'paste', text }, isFinal: false });

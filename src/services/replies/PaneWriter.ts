@@ -14,6 +14,8 @@ import { ReplyRejectedError, WriteInterruptedError } from './replyErrors';
  * for 1 s after a paste, so a longer delay would let one open before Enter.
  */
 const PASTE_DELAY_MS = 300;
+/** After a longer pause, as when the app was suspended, the box may hold someone else's text. */
+const MAX_PASTE_AGE_MS = 10_000;
 const REDRAW_POLL_INTERVAL_MS = 50;
 const REDRAW_TIMEOUT_MS = 4000;
 
@@ -28,6 +30,7 @@ export class PaneWriter {
   /** Starts as the screen of the snapshot that the user saw. */
   screen: AgentScreen;
   private replyToken: string;
+  private lastPasteTime?: number;
 
   constructor(
     readonly target: PaneTarget,
@@ -52,6 +55,11 @@ export class PaneWriter {
    */
   async readInputBox(): Promise<string> {
     this.replyToken = await this.captureScreen();
+    return this.getInputText();
+  }
+
+  /** Throws unless the latest screen shows the input box. */
+  getInputText(): string {
     if (this.screen.inputText === undefined) throw new ReplyRejectedError('inputBoxUnavailable');
     return this.screen.inputText;
   }
@@ -89,6 +97,10 @@ export class PaneWriter {
   }
 
   async writeToInputBox(step: ReplyStep): Promise<void> {
+    if (this.lastPasteTime !== undefined && Date.now() - this.lastPasteTime > MAX_PASTE_AGE_MS) {
+      throw new ReplyRejectedError('disconnected');
+    }
+    if (step.input.type === 'paste') this.lastPasteTime = Date.now();
     const isWritten = await this.write(getAgentDefinition(this.agent).inputBoxGuard, step);
     if (!isWritten) throw new ReplyRejectedError('inputBoxUnavailable');
   }

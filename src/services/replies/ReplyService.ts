@@ -123,7 +123,9 @@ export class ReplyService {
     if (target === 'unavailable') return createRejection('disconnected');
     if (target === 'closed') return createRejection(staleReason);
     if (this.isBusy(paneKey, promptId)) return createRejection('conflict');
-    const { agent, prompt } = target.pane;
+    const { agent, agentStatus, prompt } = target.pane;
+    // An agent that crashed can leave its input box on the screen of a shell.
+    if (agentStatus === 'exited') return createRejection(staleReason);
     if (!isSupportedAgent(agent) || (promptId !== undefined && prompt?.id !== promptId)) {
       return createRejection(staleReason);
     }

@@ -15,6 +15,8 @@ const COMPLETION_PREFIX_PATTERN = /^[@$/#:]/;
 
 /** What an agent shows in place of a long paste, without whitespace. */
 const PASTE_MARKER_PATTERN = /^\[Pasted[^\]]*\]$/;
+/** Well below the length from which either agent shows one line of text as a marker. */
+const MIN_ABBREVIATED_LENGTH = 200;
 const MIN_SCROLLED_TEXT_LENGTH = 40;
 
 export function isReplyTooLong(text: string): boolean {
@@ -41,13 +43,21 @@ export function padPlainText(text: string): string {
   return padTextEnd(MODE_PREFIX_PATTERN.test(text) ? ` ${text}` : text);
 }
 
-/** True if a field that shows `fieldText` holds `pastedText` and nothing else. */
-export function isPastedText(fieldText: string, pastedText: string): boolean {
+/** True if `fieldText` spells out `text`, or its end in a field that has scrolled. */
+export function showsText(fieldText: string, text: string): boolean {
   const actualText = removeWhitespace(fieldText);
-  const expectedText = removeWhitespace(pastedText);
+  const expectedText = removeWhitespace(text);
   return (
     actualText === expectedText ||
-    PASTE_MARKER_PATTERN.test(actualText) ||
     (actualText.length >= MIN_SCROLLED_TEXT_LENGTH && expectedText.endsWith(actualText))
+  );
+}
+
+/** True if a field that shows `fieldText` holds `pastedText` and nothing else. */
+export function isPastedText(fieldText: string, pastedText: string): boolean {
+  const mayBeAbbreviated = pastedText.length >= MIN_ABBREVIATED_LENGTH || pastedText.includes('\n');
+  return (
+    showsText(fieldText, pastedText) ||
+    (mayBeAbbreviated && PASTE_MARKER_PATTERN.test(removeWhitespace(fieldText)))
   );
 }

@@ -6,7 +6,6 @@ test.each([
   ['nothing', '', '', 0],
   ['the wrapped text', '', TEXT.replace('imports', 'imp orts'), 1],
   ['the end of the scrolled text', '', TEXT.slice(10), 1],
-  ['the marker of a long paste', '', '[Pasted text #1 +12 lines]', 1],
   ['the text after an earlier draft', 'first', `first ${TEXT}`, 1],
   ['the text in place of a suggestion', 'run the tests', TEXT, 1],
   ['the earlier draft alone', 'first', 'first', 0],
@@ -16,6 +15,18 @@ test.each([
   const message = { text: TEXT, imagePaths: [], previousInputText };
 
   expect(countPastedParts(message, inputText)).toBe(expectedCount);
+});
+
+test('does not take the marker of a long paste for a short message', () => {
+  const message = { text: 'yes', imagePaths: [], previousInputText: '' };
+
+  expect(countPastedParts(message, '[Pasted text #1 +12 lines]')).toBe('mixed');
+});
+
+test('counts the marker of a long paste as a message of several lines', () => {
+  const message = { text: `${TEXT}\n`.repeat(13), imagePaths: [], previousInputText: '' };
+
+  expect(countPastedParts(message, '[Pasted text #1 +12 lines]')).toBe(1);
 });
 
 test.each([

@@ -16,17 +16,19 @@ export interface UnsubmittedMessage extends Message {
 const IMAGE_MARKER_PATTERN = /\[Image#\d+\]|\/tmp\/[\w-]{1,40}\.png/g;
 const EXCERPT_LENGTH = 16;
 
+/** True if the box still starts with the text that preceded `message`, which a placeholder would not. */
+export function hasHostDraft(message: UnsubmittedMessage, inputText: string): boolean {
+  const previousText = removeWhitespace(message.previousInputText);
+  return previousText !== '' && removeWhitespace(inputText).startsWith(previousText);
+}
+
 /**
  * Counts the pastes of `message`, its images and then its text, that an input box showing
  * `inputText` holds. `mixed` means that the box holds some of them together with other text.
  */
 export function countPastedParts(message: UnsubmittedMessage, inputText: string): number | 'mixed' {
-  const previousText = removeWhitespace(message.previousInputText);
-  const currentText = removeWhitespace(inputText);
-  // Text that the box no longer starts with was a placeholder.
-  const addedText = currentText.slice(
-    currentText.startsWith(previousText) ? previousText.length : 0,
-  );
+  const hostDraft = hasHostDraft(message, inputText) ? message.previousInputText : '';
+  const addedText = removeWhitespace(inputText).slice(removeWhitespace(hostDraft).length);
   if (addedText === '') return 0;
 
   const imageCount = message.imagePaths.length > 0 ? countImageMarkers(addedText) : 0;

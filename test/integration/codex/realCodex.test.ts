@@ -83,6 +83,21 @@ describe.each([
     await codex.waitForMessage((message) => message.text === `Read ${text.length} characters`);
   });
 
+  test.each([
+    ['paragraphs', 'a first paragraph that wraps in a narrow pane of Codex\n\nand a second one'],
+    ['a long paste', 'Codex abbreviates this paste. '.repeat(50).trim()],
+  ])('receives only the next text after the Enter of %s is lost', async (name, lostText) => {
+    await codex.waitForIdle();
+    await codex.pane.runBeforeWrite(2, () => Promise.reject(new SshError('notStarted', 'No link')));
+    await codex.pane.sendText(lostText);
+    const text = `sent in place of ${name}`;
+
+    await codex.startTurn(text, [createTextOutput(`Read ${text}`)]);
+
+    expect(await waitForUserMessage(text)).toMatchObject({ text });
+    await codex.waitForMessage((message) => message.text === `Read ${text}`);
+  });
+
   test('runs an approved command', async () => {
     const command = 'echo "the migration has finished without errors" > approved.log';
     await codex.startTurn('migrate', [createCommandOutput(command, 'May I write the log?')]);

@@ -77,6 +77,7 @@ export function describeWriteContract(getContext: () => ContractContext): void {
       ['ShiftTab', '\x1b[Z'],
       ['Down', '\x1b[B'],
       ['ShiftLeft', '\x1b[1;2D'],
+      ['CtrlU', '\x15'],
     ])('sends %s as %j', async (key, expectedBytes) => {
       await write(INPUT_BOX_GUARD, { type: 'key', key });
 

@@ -6,7 +6,11 @@ import { assertPaneId, type TmuxClient, type TmuxScript } from './TmuxClient';
 import { createCommandError } from './tmuxErrors';
 
 /** The keys that tmux names differently. */
-const TMUX_KEY_NAMES: Partial<Record<KeyName, string>> = { ShiftTab: 'BTab', ShiftLeft: 'S-Left' };
+const TMUX_KEY_NAMES: Partial<Record<KeyName, string>> = {
+  ShiftTab: 'BTab',
+  ShiftLeft: 'S-Left',
+  CtrlU: 'C-u',
+};
 
 /**
  * Takes `TMUX PANE_ID EXPECTED_TOKEN NEW_TOKEN`, then `key KEY_NAME` or `paste BYTE_COUNT` with the
