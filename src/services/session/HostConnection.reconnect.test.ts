@@ -154,6 +154,19 @@ describe('in the background', () => {
     expect(getState()).toMatchObject({ connState: 'connected', isStale: false });
   });
 
+  test('connects again on return if the detection timed out meanwhile', async () => {
+    const { session, connect, getState, sshHost } = createSessionFixture();
+    jest.spyOn(sshHost.execHandlers, 'get').mockReturnValueOnce(() => new Promise(() => undefined));
+    await connect();
+    session.setSuspended(true);
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    session.setSuspended(false);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(getState()).toMatchObject({ connState: 'connected', isStale: false });
+  });
+
   test('misses no prompt that opened meanwhile', async () => {
     const { session, getAgent, getPane } = await createConnectedFixture();
     session.setSuspended(true);

@@ -12,6 +12,7 @@ const TRANSIENT_FAILURE_CODES: ConnectionFailure['code'][] = [
   'offline',
   'unreachable',
   'handshakeFailed',
+  'detectionFailed',
   'connectionLost',
 ];
 

@@ -27,7 +27,8 @@ export class HostSession implements SessionContext {
   readonly store: StoreApi<SessionState>;
   readonly connection: HostConnection;
   readonly replies: ReplyService;
-  private readonly openPaneKeys = new Set<PaneKey>();
+  /** The number of screens that show each pane. */
+  private readonly openCounts = new Map<PaneKey, number>();
   private readonly lostConnectionCleaner = new LostConnectionCleaner();
   private trackers?: PaneTracker[];
   /** The current connection and, once detected, its multiplexers. */
@@ -78,9 +79,11 @@ export class HostSession implements SessionContext {
 
   /** Keeps the pane from being marked as done until the returned function is called. */
   markPaneOpen(paneKey: PaneKey): () => void {
-    this.openPaneKeys.add(paneKey);
+    const addOpenCount = (change: number) =>
+      this.openCounts.set(paneKey, (this.openCounts.get(paneKey) ?? 0) + change);
+    addOpenCount(1);
     this.trackers?.forEach((tracker) => tracker.clearUnseenCompletion(paneKey));
-    return () => this.openPaneKeys.delete(paneKey);
+    return () => addOpenCount(-1);
   }
 
   getStartDirectory(): string | undefined {
@@ -165,7 +168,7 @@ export class HostSession implements SessionContext {
     return new PaneTracker(this.hostId, kind, {
       onChange: () => this.publishState(),
       onAgentBlocked: this.dependencies.onAgentBlocked,
-      isPaneOpen: (paneKey) => this.openPaneKeys.has(paneKey),
+      isPaneOpen: (paneKey) => (this.openCounts.get(paneKey) ?? 0) > 0,
     });
   }
 

@@ -8,7 +8,7 @@ import { formatPaneKey } from './paneKey';
 import { readPromptHead } from './readPromptHead';
 import type { PaneTarget } from './SessionContext';
 import { SnapshotMonitor } from './SnapshotMonitor';
-import { trackPane, type TrackedPane } from './trackPane';
+import { setPromptHead, trackPane, type TrackedPane } from './trackPane';
 
 interface TrackerListener {
   onChange(): void;
@@ -70,7 +70,12 @@ export class PaneTracker {
   }
 
   async refresh(): Promise<void> {
-    await this.monitoring?.monitor.refresh();
+    if (!this.monitoring) return;
+    const { multiplexer, monitor } = this.monitoring;
+    await monitor.refresh();
+    // After a reply, a queued prompt can differ from the answered one only above the screen.
+    const tallPanes = [...this.trackedPanes.values()].filter(({ promptHead }) => promptHead);
+    await Promise.all(tallPanes.map((tracked) => this.loadPromptHead(multiplexer, tracked)));
   }
 
   listPanes(): Pane[] {
@@ -102,12 +107,16 @@ export class PaneTracker {
       const key = formatPaneKey(this.hostId, this.kind, paneSnapshot.serverId, paneSnapshot.id);
       const previous = previousPanes.get(key);
       const identity = { key, hostId: this.hostId, multiplexer: this.kind };
-      const tracked = trackPane(identity, paneSnapshot, previous, this.listener.isPaneOpen(key));
+      const tracked = trackPane(identity, paneSnapshot, previous, {
+        isOpen: this.listener.isPaneOpen(key),
+        isAfterGap: !this.hasCurrentSnapshot,
+      });
       this.trackedPanes.set(key, tracked);
       paneKeysById[paneSnapshot.id] = key;
 
       if (tracked.pane.prompt && !previous?.pane.prompt) hasNewlyBlockedAgent = true;
-      if (tracked.pane !== previous?.pane) void this.loadPromptHead(multiplexer, tracked);
+      if (tracked !== previous && !tracked.promptHead)
+        void this.loadPromptHead(multiplexer, tracked);
     }
 
     const { containers, problems } = snapshot;
@@ -124,14 +133,12 @@ export class PaneTracker {
   }
 
   private async loadPromptHead(multiplexer: Multiplexer, tracked: TrackedPane): Promise<void> {
+    if (!tracked.agentState.prompt?.isDetailTruncated) return;
     const { key, prompt } = tracked.pane;
-    if (!prompt?.isDetailTruncated || tracked.promptHead) return;
-    // After a failure the prompt stays marked as truncated, which the card shows.
     const promptHead = await readPromptHead(multiplexer, tracked.snapshot).catch(() => undefined);
     const current = this.trackedPanes.get(key);
-    if (!promptHead || current?.pane.prompt?.id !== prompt.id) return;
-    const pane = { ...current.pane, prompt: { ...current.pane.prompt, ...promptHead } };
-    this.trackedPanes.set(key, { ...current, promptHead, pane });
+    if (!current || current.pane.prompt?.id !== prompt?.id) return;
+    this.trackedPanes.set(key, setPromptHead(current, promptHead));
     this.listener.onChange();
   }
 }

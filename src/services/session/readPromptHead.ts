@@ -16,6 +16,6 @@ export async function readPromptHead(
   if (!normalizeScreen(screenText).endsWith(normalizeScreen(snapshot.screenText))) return undefined;
   const { prompt } = readAgentState({ ...snapshot, screenText });
   if (!prompt) return undefined;
-  const { subject, detail, isDetailTruncated, description, preview } = prompt;
-  return { subject, detail, isDetailTruncated, description, preview };
+  const { subject, text, detail, isDetailTruncated, description, preview } = prompt;
+  return { subject, text, detail, isDetailTruncated, description, preview };
 }

@@ -16,25 +16,33 @@ export interface TrackedPane {
 
 export type PromptHead = Pick<
   PromptContent,
-  'subject' | 'detail' | 'isDetailTruncated' | 'description' | 'preview'
+  'subject' | 'text' | 'detail' | 'isDetailTruncated' | 'description' | 'preview'
 >;
 
 type PaneIdentity = Pick<Pane, 'key' | 'hostId' | 'multiplexer'>;
+
+interface TrackingState {
+  /** A screen shows the pane. */
+  isOpen: boolean;
+  /** The pane was not monitored since its previous snapshot. */
+  isAfterGap: boolean;
+}
 
 /** Derives a pane from its snapshot and its previous state. An unchanged pane keeps its object. */
 export function trackPane(
   identity: PaneIdentity,
   snapshot: PaneSnapshot,
   previous: TrackedPane | undefined,
-  isOpen: boolean,
+  { isOpen, isAfterGap }: TrackingState,
 ): TrackedPane {
-  if (previous && isEqual(previous.snapshot, snapshot)) return previous;
+  if (previous && !isAfterGap && isEqual(previous.snapshot, snapshot)) return previous;
 
   const agentState = readAgentState(snapshot);
   const isSamePrompt =
     agentState.promptIdentity !== undefined &&
     agentState.promptIdentity === previous?.agentState.promptIdentity;
-  const promptHead = isSamePrompt ? previous.promptHead : undefined;
+  // After a gap, the same screen can be the end of another prompt.
+  const promptHead = isSamePrompt && !isAfterGap ? previous.promptHead : undefined;
   const previousPane = previous?.pane;
   const exitedAgent = getExitedAgent(snapshot, previousPane);
   const agentStatus = exitedAgent ? 'exited' : agentState.status;
@@ -63,6 +71,17 @@ export function trackPane(
   };
   const isUnchanged = previousPane !== undefined && isEqual(previousPane, pane);
   return { snapshot, agentState, promptHead, pane: isUnchanged ? previousPane : pane };
+}
+
+/** Without `promptHead`, the prompt holds only what the screen shows and is marked as truncated. */
+export function setPromptHead(
+  tracked: TrackedPane,
+  promptHead: PromptHead | undefined,
+): TrackedPane {
+  const { pane, agentState } = tracked;
+  if (!agentState.prompt || isEqual(promptHead, tracked.promptHead)) return tracked;
+  const prompt = createPrompt({ ...agentState.prompt, ...promptHead }, pane.prompt, true);
+  return { ...tracked, promptHead, pane: { ...pane, prompt } };
 }
 
 /** An agent that left its pane shows as exited until the pane runs another command. */
