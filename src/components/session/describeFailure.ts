@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import type { ConnectionFailure } from '../../types/session';
 import type { IconName } from '../common/Icon';
 
@@ -9,6 +11,12 @@ interface FailureDescription {
   nextStep: 'retry' | 'editHost';
 }
 
+/** iOS fails a connection to the local network while it asks for access, and after a refusal. */
+const LOCAL_NETWORK_HINT =
+  Platform.OS === 'ios'
+    ? ' On a local network, also allow Local Network for Beckon in Settings.'
+    : '';
+
 const DESCRIPTIONS: Record<ConnectionFailure['code'], FailureDescription> = {
   offline: {
     title: 'No network connection',
@@ -18,8 +26,7 @@ const DESCRIPTIONS: Record<ConnectionFailure['code'], FailureDescription> = {
   },
   unreachable: {
     title: 'Host unreachable',
-    message:
-      'Check that the machine is awake, that its address and port are right, and that you are on its network or VPN.',
+    message: `Check that the machine is awake, that its address and port are right, and that you are on its network or VPN.${LOCAL_NETWORK_HINT}`,
     icon: 'cloud-off',
     nextStep: 'retry',
   },
