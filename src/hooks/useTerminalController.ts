@@ -10,7 +10,7 @@ import { useStores } from './useStores';
 
 /**
  * Creates the controller of one terminal, for the `hostId` and `paneKey` of the first render. It is
- * attached only while `isFocused` and the app is in the foreground and unlocked.
+ * attached only while `isFocused`, and takes input only while the app is also in use.
  */
 export function useTerminalController(
   hostId: string,
@@ -22,18 +22,20 @@ export function useTerminalController(
   const [controller] = useState(() => new TerminalController(hostSession, paneKey));
   const settings = useStore(settingsStore, (state) => state.settings);
   const isAppInUse = useStore(lockStore, (state) => !state.isLocked && !state.isInBackground);
-  const isActive = isFocused && isAppInUse;
+  const acceptsInput = isFocused && isAppInUse;
 
   useEffect(() => controller.setAppearance(settings), [controller, settings]);
 
   useEffect(() => {
-    if (!isActive) return;
+    if (!isFocused) return;
     controller.session.setActive(true);
-    return () => {
-      controller.session.setActive(false);
-      controller.setInputFocused(false);
-    };
-  }, [controller, isActive]);
+    return () => controller.session.setActive(false);
+  }, [controller, isFocused]);
+
+  useEffect(() => {
+    if (!acceptsInput) return;
+    return () => controller.setInputFocused(false);
+  }, [controller, acceptsInput]);
 
   useEffect(
     () =>

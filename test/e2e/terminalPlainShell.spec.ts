@@ -6,6 +6,7 @@ import { startSshdFixture } from '../../dev/sshd/startSshdFixture';
 import { test as baseTest, expect } from './support/fixtures';
 import { getButton, getRow, getText } from './support/locators';
 import { REAL_HOST_NAME } from './support/saveRealHost';
+import { setVisibility } from './support/setVisibility';
 import { HostTerminal } from './terminal/HostTerminal';
 
 const INSTALLED_PROGRAMS = ['sh', 'env', 'id', 'sed', 'sleep', 'yes'];
@@ -44,6 +45,27 @@ test('Ctrl-C ends a flood that no multiplexer thins out', async ({ page }) => {
   await page.keyboard.press('Control+c');
 
   await expect(terminal.driver.screen).toContainText(/[$#]\s*$/);
+});
+
+test('the shell keeps running while the app is in the background', async ({ page }) => {
+  const processId = await terminal.readOutput('echo $$');
+
+  await setVisibility(page, 'background');
+  await setVisibility(page, 'active');
+
+  await terminal.driver.showKeyboard();
+  expect(await terminal.readOutput('echo $$')).toBe(processId);
+});
+
+test('a dropped connection is followed by a new shell', async ({ page, sshd }) => {
+  await terminal.driver.runCommand('echo first');
+  await expect(terminal.driver.screen).toContainText('first');
+
+  await sshd.restart();
+
+  await expect(terminal.driver.screen).not.toContainText('first');
+  terminal = await HostTerminal.waitForPrompt(page, sshd);
+  expect(await terminal.readOutput('echo again')).toBe('again');
 });
 
 test('a shell that exited can be started again', async ({ page, sshd }) => {

@@ -97,7 +97,7 @@ export class TerminalSession {
 
   private synchronize(shouldTakeOver = false): void {
     const isActive = this.unsubscribe !== undefined && !this.context.isClosed();
-    const transport = this.context.getTransport();
+    const transport = this.getTransport();
     const attach = transport ? this.resolveTarget(transport) : 'unavailable';
 
     if (this.attempt?.transport !== transport) this.detach();
@@ -111,6 +111,12 @@ export class TerminalSession {
 
     const status = attach === 'closed' ? 'paneClosed' : this.getStatus();
     if (status !== this.store.getState().status) this.store.setState({ status });
+  }
+
+  /** Detaching would end a plain shell's programs, so it keeps its channel in the background. */
+  private getTransport(): SshTransport | undefined {
+    const plainShellTransport = this.paneKey === undefined ? this.attempt?.transport : undefined;
+    return this.context.getTransport() ?? plainShellTransport;
   }
 
   private getStatus(): TerminalStatus {
