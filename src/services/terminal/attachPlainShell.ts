@@ -1,8 +1,11 @@
+import { SET_DEFAULT_LOCALE_FUNCTION } from '../multiplexers/defaultLocale';
 import type { TerminalAttachment, TerminalListener } from '../multiplexers/Multiplexer';
 import { ENTER_DIRECTORY_FUNCTION } from '../multiplexers/startDirectory';
 import type { SshTransport, TerminalSize } from '../ssh/SshTransport';
 
 const PLAIN_SHELL_SCRIPT = `${ENTER_DIRECTORY_FUNCTION}
+${SET_DEFAULT_LOCALE_FUNCTION}
+set_default_locale
 enter_directory "$1" ||
   printf 'The startup directory %s could not be opened, so this shell starts at home.\\n' "$1"
 exec "\${SHELL:-/bin/sh}" -l`;

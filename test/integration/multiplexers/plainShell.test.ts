@@ -34,6 +34,14 @@ test('says so, and starts at home, if the start directory does not exist', async
   await recorder.waitForOutput(`[${host.fixture.homeDirectory}]`);
 });
 
+test('reads UTF-8 on a host that sets no locale', async () => {
+  const { attachment, recorder } = await attachShell();
+
+  attachment.write('echo "[$(locale charmap)]"\r');
+
+  await recorder.waitForOutput('[UTF-8]');
+});
+
 test('ends with paneClosed when the shell exits', async () => {
   const { attachment, recorder } = await attachShell();
 

@@ -68,6 +68,12 @@ test('starts the server for a first session, in the home directory', async () =>
   await waitForPaneSnapshot(tmux, paneId, ({ directory }) => directory === '~');
 });
 
+test('gives a first session a UTF-8 locale on a host that sets none', async () => {
+  await tmux.createSession();
+
+  expect(await fixture.runTmux('show-environment', '-g', 'LANG')).toMatch(/utf-?8/i);
+});
+
 test('refuses an empty pane id, which tmux would read as the current pane', async () => {
   await startPane(fixture, NEW_SESSION, 'sh');
 

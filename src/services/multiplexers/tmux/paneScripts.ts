@@ -1,3 +1,4 @@
+import { SET_DEFAULT_LOCALE_FUNCTION } from '../defaultLocale';
 import { ENTER_DIRECTORY_FUNCTION } from '../startDirectory';
 import { IS_USER_SESSION_FORMAT } from './privateSessionNames';
 import { formatForegroundCondition } from './snapshotScript';
@@ -65,6 +66,8 @@ exec "$tmux" new-window -d -t "$session_id:" -P -F '#{pane_id}'`,
 export const CREATE_SESSION_SCRIPT: TmuxScript = {
   name: 'tmux-create-session',
   script: `${ENTER_DIRECTORY_FUNCTION}
+${SET_DEFAULT_LOCALE_FUNCTION}
+set_default_locale
 enter_directory "$2" || exit
 exec "$1" -u new-session -d -P -F '#{pane_id}'`,
 };
