@@ -7,6 +7,7 @@ import {
   advanceTime,
   createAgentHost,
   MIGRATION_REQUEST,
+  openAgentChat,
   openAgentSession,
   openHost,
 } from '../../test/screens/openAgentSession';
@@ -98,6 +99,33 @@ test('while reconnecting, the card stays and its chips are disabled', async () =
 
   expect(screen.getByText(/This may be out of date/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Approve' })).toBeDisabled();
+});
+
+describe('after the connection has failed', () => {
+  async function failConnection(sshHost: DemoHost['sshHost']): Promise<void> {
+    sshHost.connectFault = 'refuse';
+    await act(async () => sshHost.dropConnections());
+    await advanceTime(40_000);
+  }
+
+  test('a terminal that is opened says that it waits for the host', async () => {
+    const { host } = await openAgentChat();
+    await failConnection(host.sshHost);
+
+    await pressButton('Open terminal');
+
+    expect(screen.getByText('Not connected')).toBeOnTheScreen();
+  });
+
+  test('a chat that had not loaded says that it waits for the host', async () => {
+    const { sshHost } = await openSession({});
+    sshHost.stall();
+    await pressButton(/^Migrate, /);
+
+    await failConnection(sshHost);
+
+    expect(screen.getByText('Not connected')).toBeOnTheScreen();
+  });
 });
 
 test('a host with no multiplexer offers a plain shell', async () => {

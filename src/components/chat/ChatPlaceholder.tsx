@@ -1,8 +1,10 @@
 import type { ChatContent, ChatState } from '../../types/chat';
 import { Button } from '../common/Button';
 import { StateView } from '../common/StateView';
+import { HostLoadingView } from '../session/HostLoadingView';
 
 interface ChatPlaceholderProps extends ChatState {
+  hostId: string;
   agentName: string;
   onRetry(): void;
   onOpenTerminal(): void;
@@ -12,6 +14,7 @@ interface ChatPlaceholderProps extends ChatState {
 export function ChatPlaceholder({
   content,
   isPaneClosed,
+  hostId,
   agentName,
   onRetry,
   onOpenTerminal,
@@ -27,7 +30,7 @@ export function ChatPlaceholder({
   }
   switch (getPlaceholderKind(content)) {
     case 'loading':
-      return <StateView title="Loading the conversation" />;
+      return <HostLoadingView hostId={hostId} title="Loading the conversation" />;
     case 'failed':
       return (
         <StateView

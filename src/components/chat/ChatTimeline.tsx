@@ -63,6 +63,7 @@ export function ChatTimeline({
     return (
       <ChatPlaceholder
         {...chatState}
+        hostId={hostId}
         agentName={agentName}
         onRetry={retry}
         onOpenTerminal={onOpenTerminal}

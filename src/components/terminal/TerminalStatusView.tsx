@@ -5,6 +5,7 @@ import { colors } from '../../theme';
 import { Button } from '../common/Button';
 import type { IconName } from '../common/Icon';
 import { StateView } from '../common/StateView';
+import { HostLoadingView } from '../session/HostLoadingView';
 
 interface EndDescription {
   icon: IconName;
@@ -48,6 +49,7 @@ const SHELL_ENDED_DESCRIPTION: EndDescription = {
 };
 
 interface TerminalStatusViewProps {
+  hostId: string;
   status: TerminalEndStatus | 'connecting';
   isPlainShell: boolean;
   onAttachAgain(): void;
@@ -56,6 +58,7 @@ interface TerminalStatusViewProps {
 
 /** Covers the terminal with the reason why it is not attached, and the next step. */
 export function TerminalStatusView({
+  hostId,
   status,
   isPlainShell,
   onAttachAgain,
@@ -64,7 +67,7 @@ export function TerminalStatusView({
   if (status === 'connecting') {
     return (
       <View style={styles.cover}>
-        <StateView title="Opening the terminal…" />
+        <HostLoadingView hostId={hostId} title="Opening the terminal…" />
       </View>
     );
   }

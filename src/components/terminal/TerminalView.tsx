@@ -95,6 +95,7 @@ function PaneTerminal(props: TerminalViewProps) {
         <TerminalSurface controller={controller} />
         {status !== 'attached' && status !== 'reconnecting' && (
           <TerminalStatusView
+            hostId={hostId}
             status={status}
             isPlainShell={isPlainShell}
             onAttachAgain={() => controller.session.attachAgain()}
