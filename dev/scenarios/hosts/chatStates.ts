@@ -74,6 +74,16 @@ export const CHAT_STATES_HOST: ScenarioHost = {
         screenText: 'Apply the changes to 3 files? (y/n)',
       },
     },
+    {
+      multiplexer: 'herdr',
+      location: ['tools', 'lint'],
+      directory: '~/tools',
+      agent: {
+        ...TAX_TEST_AGENT,
+        title: 'Fix lint errors',
+        state: { type: 'command', command: 'npm run lint -- --fix' },
+      },
+    },
   ],
   configure(host) {
     makeTranscriptUnreadable(host, 'Unreadable transcript');
