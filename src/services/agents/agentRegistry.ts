@@ -23,7 +23,8 @@ export function isSupportedAgent(agent: string): agent is SupportedAgent {
   return SUPPORTED_AGENTS.some((supportedAgent) => supportedAgent === agent);
 }
 
-function identifyProcess(commandLine: string): SupportedAgent | undefined {
+/** `commandLine` is a pane's current command, or a line of `ps -o args`. */
+export function identifyAgent(commandLine: string): SupportedAgent | undefined {
   const words = commandLine.trim().split(/\s+/);
   const programIndex = JAVASCRIPT_RUNTIME_PATTERN.test(words[0] ?? '')
     ? words.findIndex((word, index) => index > 0 && !word.startsWith('-'))
@@ -35,12 +36,4 @@ function identifyProcess(commandLine: string): SupportedAgent | undefined {
       programPattern.test(words[programIndex] ?? '') && !nonInteractivePattern.test(argumentText)
     );
   });
-}
-
-/**
- * `commandLines` holds a pane's current command, then the `ps -o args` lines of its processes with
- * parents first. The first agent wins, because one agent can run another as a tool.
- */
-export function identifyAgent(commandLines: string[]): SupportedAgent | undefined {
-  return commandLines.map(identifyProcess).find((agent) => agent !== undefined);
 }

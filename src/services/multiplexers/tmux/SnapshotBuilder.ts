@@ -1,4 +1,5 @@
-import isDeepEqual from 'fast-deep-equal';
+import isEqual from 'fast-deep-equal';
+
 import type { SupportedAgent } from '../../../types/agent';
 import type { MultiplexerProblem } from '../../../types/session';
 import { identifyAgent } from '../../agents/agentRegistry';
@@ -67,7 +68,7 @@ export class SnapshotBuilder {
       if (panes.has(row.paneId)) continue;
       const pane = this.buildPane(row, agentProcesses.get(row.paneId));
       const previousPane = this.previousPanes.get(row.paneId);
-      panes.set(row.paneId, previousPane && isDeepEqual(previousPane, pane) ? previousPane : pane);
+      panes.set(row.paneId, previousPane && isEqual(previousPane, pane) ? previousPane : pane);
     }
     this.previousPanes = panes;
     const problem = this.findProblem(panes.size, paneRecords.includes(undefined));
@@ -86,7 +87,7 @@ export class SnapshotBuilder {
       this.records.server.set(key, { serverId: firstValue, homeDirectory: secondValue });
     } else if (kind === 'pane') {
       const row = parsePaneRow(values.map((value) => unescapeFormatOutput(value, this.version)));
-      this.records.pane.set(key, row && { ...row, commandAgent: identifyAgent([row.command]) });
+      this.records.pane.set(key, row && { ...row, commandAgent: identifyAgent(row.command) });
     } else if (kind === 'process') {
       this.setProcess(key, firstValue, secondValue);
     } else if (kind === 'screen') {
@@ -96,7 +97,7 @@ export class SnapshotBuilder {
 
   private setProcess(key: string, commandLine: string, stateJson: string): void {
     const [paneId = '', processId] = key.split(':');
-    const agent = identifyAgent([commandLine]);
+    const agent = identifyAgent(commandLine);
     // Claude Code rewrites its state file in place, so the last complete state outlasts a partial one.
     const state = parseClaudeCodeState(stateJson) ?? this.records.process.get(key)?.state;
     this.records.process.set(key, { paneId, processId: Number(processId), agent, state });
