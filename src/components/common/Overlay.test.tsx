@@ -36,6 +36,16 @@ test('only the topmost overlay is left for the screen reader of Android', () => 
   expect(isHiddenOnAndroid(screen.getByTestId('dialog'))).toBe(false);
 });
 
+test('only the topmost overlay is modal for the screen reader of iOS', () => {
+  render(createTree('sheet', 'dialog'));
+
+  const overlays = screen.UNSAFE_root.findAll(
+    ({ type, props }) => typeof type === 'string' && props.role === 'dialog',
+  );
+
+  expect(overlays.map(({ props }) => props.accessibilityViewIsModal)).toEqual([false, true]);
+});
+
 test('the screen is accessible again after the last overlay has closed', () => {
   render(createTree('sheet'));
 

@@ -28,6 +28,8 @@ export function Overlay({ onClose, children }: OverlayProps) {
         // The portal host adds no keys, so an overlay would inherit the views of one that closed.
         key={id}
         aria-modal={!isCovered}
+        // A View does not translate aria-modal, so each platform needs its own property.
+        accessibilityViewIsModal={!isCovered}
         importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
         role="dialog"
         entering={FadeIn.duration(FADE_DURATION_MS)}

@@ -10,7 +10,7 @@ import { useRequiredContext } from '../../hooks/useRequiredContext';
 const OverlayStackContext = createContext<StoreApi<{ ids: string[] }> | undefined>(undefined);
 
 /**
- * Hosts the overlays above `children`. Android ignores `aria-modal`, so whatever lies under an
+ * Hosts the overlays above `children`. Android has no modal views, so whatever lies under an
  * overlay is hidden from its screen reader explicitly.
  */
 export function OverlayProvider({ children }: { children: ReactNode }) {

@@ -30,7 +30,7 @@ export function AttachButton({ onAttach }: { onAttach(image: ImageAttachment): v
   if (isPicking) {
     return (
       <ActivityIndicator
-        aria-label="Preparing image"
+        accessibilityLabel="Preparing image"
         color={colors.blueText}
         style={styles.spinner}
       />

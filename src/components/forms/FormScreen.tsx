@@ -42,7 +42,7 @@ export function FormScreen({
         <View style={styles.trailingSlot}>
           {isSubmitting ? (
             <ActivityIndicator
-              aria-label="Saving"
+              accessibilityLabel="Saving"
               color={colors.blueText}
               style={styles.headerButton}
             />
