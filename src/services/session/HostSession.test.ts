@@ -83,6 +83,33 @@ describe('without a watcher', () => {
   });
 });
 
+describe('after a watcher has ended', () => {
+  async function createSilentWatcherFixture() {
+    const fixture = createSessionFixture();
+    const startWatcher = jest.fn(() => ({}));
+    fixture.sshHost.channelHandlers.set('tmux-watch', startWatcher);
+    await fixture.connect();
+    return { ...fixture, startWatcher };
+  }
+
+  test('starts another one later', async () => {
+    const { startWatcher } = await createSilentWatcherFixture();
+
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(startWatcher).toHaveBeenCalledTimes(2);
+  });
+
+  test('starts no other while the multiplexer hangs', async () => {
+    const { sshHost, startWatcher } = await createSilentWatcherFixture();
+    sshHost.execHandlers.set('tmux-snapshot', () => new Promise(() => undefined));
+
+    await jest.advanceTimersByTimeAsync(300_000);
+
+    expect(startWatcher).toHaveBeenCalledTimes(1);
+  });
+});
+
 describe('prompts', () => {
   test('are listed oldest first', async () => {
     const { getAgent, getState } = await createConnectedFixture();

@@ -20,6 +20,7 @@ export class SnapshotMonitor {
   private runningRead?: Promise<void>;
   private queuedRead?: Promise<void>;
   private watcherSnapshotCount = 0;
+  private hasReadFailed = false;
   private isStopped = false;
 
   constructor(
@@ -52,7 +53,7 @@ export class SnapshotMonitor {
       if (hasEnded || this.isStopped) return;
       hasEnded = true;
       this.watcher = undefined;
-      this.watcherRetryTimer = setTimeout(() => void this.startWatcher(), WATCHER_RETRY_DELAY_MS);
+      this.scheduleWatcherRetry();
       void this.readSnapshot();
     };
     const handleSnapshot = (snapshot: MultiplexerSnapshot) => {
@@ -69,6 +70,14 @@ export class SnapshotMonitor {
     } catch {
       handleEnd();
     }
+  }
+
+  /** A watcher of a multiplexer that hangs never exits, so each retry would use up a channel. */
+  private scheduleWatcherRetry(): void {
+    this.watcherRetryTimer = setTimeout(() => {
+      if (this.hasReadFailed) this.scheduleWatcherRetry();
+      else void this.startWatcher();
+    }, WATCHER_RETRY_DELAY_MS);
   }
 
   /** Runs one read at a time; calls made during a read share the one that follows it. */
@@ -88,6 +97,7 @@ export class SnapshotMonitor {
     if (this.isStopped) return;
     const initialSnapshotCount = this.watcherSnapshotCount;
     const snapshot = await this.multiplexer.readSnapshot().catch(() => undefined);
+    this.hasReadFailed = snapshot === undefined;
     // A watcher that delivered meanwhile may have newer data than this read.
     if (this.isStopped || this.watcherSnapshotCount !== initialSnapshotCount) return;
     if (snapshot) this.listener.onSnapshot(snapshot);
