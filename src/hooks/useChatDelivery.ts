@@ -1,13 +1,13 @@
 import { useEffect, useEffectEvent, useMemo } from 'react';
 
 import { DeliveryTracker } from '../services/chat/DeliveryTracker';
+import { isSlashCommand } from '../services/replies/replyText';
 import type { SessionContext } from '../services/session/SessionContext';
 import type { ChatContent } from '../types/chat';
 import type { OutgoingMessage } from '../types/reply';
 
 const UNRECORDED_MESSAGE_TIMEOUT_MS = 2_000;
 const IDLE_AGENT_TIMEOUT_MS = 15_000;
-const SLASH_COMMAND = /^\/[\w:-]+(\s|$)/;
 
 // An outgoing message outlives the screen that sent it, and so must the record of what preceded it.
 const trackerBySession = new WeakMap<SessionContext, DeliveryTracker>();
@@ -45,7 +45,7 @@ export function useChatDelivery(options: ChatDeliveryOptions): OutgoingMessage[]
   const isCapture = content.kind === 'capture';
   useEffect(() => {
     const timers = outgoingMessages.flatMap(({ id, text, deliveryState }) => {
-      const isUnrecorded = isCapture || SLASH_COMMAND.test(text.trim());
+      const isUnrecorded = isCapture || isSlashCommand(text);
       if (deliveryState !== 'sent' || (isAgentBusy && !isUnrecorded)) return [];
       const timeoutMs = isUnrecorded ? UNRECORDED_MESSAGE_TIMEOUT_MS : IDLE_AGENT_TIMEOUT_MS;
       return [setTimeout(() => reportDelivery(id), timeoutMs)];

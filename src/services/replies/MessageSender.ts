@@ -8,19 +8,37 @@ import type { PaneWriter } from './PaneWriter';
 import { createKeyStep, planTextStep } from './planPromptStep';
 import { prepareInputBox } from './prepareInputBox';
 import { ReplyRejectedError } from './replyErrors';
-import { isSlashCommand, padPlainText, padTextEnd } from './replyText';
-import type { Message, UnsubmittedMessage } from './unsubmittedMessage';
+import { isSlashCommand, padPlainText, padTextEnd, showsText } from './replyText';
+import { hasHostDraft, type Message, type UnsubmittedMessage } from './unsubmittedMessage';
 import { uploadImages } from './uploadImages';
 
 type ProgressListener = (fraction: number) => void;
 
+function isCommand({ text, imagePaths }: Message): boolean {
+  return imagePaths.length === 0 && isSlashCommand(text);
+}
+
 /** An agent attaches an image only if its path is a paste of its own. */
-function listPastes({ text, imagePaths, previousInputText }: UnsubmittedMessage): string[] {
+function listPastes(message: UnsubmittedMessage): string[] {
+  const { text, imagePaths, previousInputText } = message;
   if (text.trim() === '') return imagePaths;
-  if (imagePaths.length === 0 && isSlashCommand(text)) return [padTextEnd(text)];
+  if (isCommand(message)) return [padTextEnd(text)];
   // The space keeps the text apart from an image or from a draft that was typed on the host.
   const isAppended = imagePaths.length > 0 || previousInputText !== '';
   return [...imagePaths, padPlainText(isAppended ? ` ${text}` : text)];
+}
+
+/** Only the pasted command tells a draft, which it would become part of, from a placeholder. */
+async function assertCommandStandsAlone(
+  writer: PaneWriter,
+  command: UnsubmittedMessage,
+): Promise<void> {
+  if (command.previousInputText === '') return;
+  await writer.captureScreen();
+  const { inputText = '' } = writer.screen;
+  if (hasHostDraft(command, inputText) && !showsText(inputText, command.text)) {
+    throw new ReplyRejectedError('inputNotEmpty');
+  }
 }
 
 /** Delivers drafts, and remembers what an attempt left behind so that a retry does not double it. */
@@ -82,6 +100,7 @@ export class MessageSender {
     for (const text of listPastes(current).slice(pastedCount)) {
       await writer.writeToInputBox({ input: { type: 'paste', text }, isFinal: false });
     }
+    if (isCommand(message)) await assertCommandStandsAlone(writer, current);
     await writer.writeToInputBox(createKeyStep('Enter', true));
     this.unsubmittedMessages.delete(paneKey);
     this.submittedMessages.set(paneKey, current);

@@ -81,6 +81,15 @@ describe('after a message has lost its Enter', () => {
   });
 });
 
+test('does not submit a slash command as the end of a draft that was typed on the host', async () => {
+  const { hostPane, sendText } = await createFixture();
+  hostPane.write('typed on the host');
+
+  expect(await sendText('/compact')).toEqual({ status: 'rejected', reason: 'inputNotEmpty' });
+
+  expect(hostPane.agentEvents).toEqual([]);
+});
+
 test('sends no Enter if the app was suspended after the paste', async () => {
   const { hostPane, paneKey, session } = await createFixture();
   const result = session.replies.sendMessage(paneKey, { text: 'ship it', images: [] });
