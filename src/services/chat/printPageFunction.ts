@@ -16,7 +16,15 @@ const WINDOW_TOO_SMALL_STATUS = 3;
 /** Fields that hold image data, reasoning or a copy of a whole file. */
 const UNUSED_FIELDS = 'data|base64|image_url|signature|thinking|originalFile|formatted_output';
 
-// Splitting at quotes finds every JSON string in linear time, so the result is still valid JSON.
+/**
+ * Defines the awk function `shorten(line, limit)`, which cuts each JSON string to `limit` bytes and
+ * empties those of `UNUSED_FIELDS`, so that the result is still valid JSON.
+ *
+ * Splitting at quotes finds the strings in linear time. Each part is either the syntax between two
+ * strings, a piece that ends in an odd number of backslashes and so precedes an escaped quote, or the
+ * last piece of a string. A string that only a colon follows is the next one's `key`. A cut drops a
+ * partial escape sequence.
+ */
 const SHORTEN_RECORD_FUNCTION = String.raw`
 function shorten(line, limit,   parts, count, i, part, text, key, in_string, result) {
   count = split(line, parts, "\"")
@@ -42,6 +50,11 @@ function shorten(line, limit,   parts, count, i, part, text, key, in_string, res
   return result
 }`;
 
+/**
+ * Reads the bytes from `start` to `end`, and skips an unterminated last line. It encodes the matching
+ * lines from the last backwards until `budget` is spent, then prints them in file order. If a larger
+ * window would give a fuller page, it prints nothing and exits with `WINDOW_TOO_SMALL_STATUS`.
+ */
 const PAGE_PROGRAM = String.raw`${SHORTEN_RECORD_FUNCTION}
 function encode(line,   record) {
   if (length(line) > ${MAX_TEXT_LINE_BYTES} && !index(line, "base64")) return "oversized"
@@ -69,7 +82,9 @@ END {
  * Defines `print_page FLOOR END BUDGET WINDOW` for the file `$path`. Of the complete lines between
  * the offsets FLOOR and END, it prints the last that match `$record_pattern`, about BUDGET bytes of
  * them, as `OFFSET JSON` with long strings shortened. The line `page START END` follows, with the
- * range that they cover. It reads WINDOW bytes before END, and more if they hold too little.
+ * range that they cover. It reads the complete lines in the WINDOW bytes before END, and four times
+ * as many each time that they hold too little. If the largest window holds no complete line, the page
+ * skips it, with `OFFSET oversized` if that line ends in it.
  */
 export const PRINT_PAGE_FUNCTION = String.raw`
 export LC_ALL=C

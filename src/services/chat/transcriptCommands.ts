@@ -32,6 +32,12 @@ export interface TranscriptCursor {
 
 const FILE_ARGUMENTS = 'path=$1 record_pattern=$2 output_pattern=$3';
 
+/**
+ * Takes the file's arguments and `OFFSET CHECKSUM`. Defines `print_changes`, which prints the page
+ * after that cursor and the line `checksum VALUE`, and advances the cursor. If the bytes before the
+ * cursor have changed, it prints `reset` and the file's last page. `$((size))` drops the spaces with
+ * which BSD `wc` pads its count.
+ */
 const PRINT_CHANGES_FUNCTION = `${FILE_ARGUMENTS} offset=$4 checksum=$5
 ${PRINT_PAGE_FUNCTION}
 print_checksum() {
@@ -70,7 +76,6 @@ function createFileArguments({ agent, path }: TranscriptFile): string[] {
   return [path, createTypePattern(recordTypes), createTypePattern(toolOutputTypes)];
 }
 
-/** Prints what was appended after `cursor`; or `reset` and the last page, if `cursor` is invalid. */
 export function createReadChangesCommand(
   file: TranscriptFile,
   cursor: TranscriptCursor,

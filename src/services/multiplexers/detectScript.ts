@@ -6,6 +6,9 @@ const TIMEOUT_SECONDS = 3;
  * An interactive login shell can take seconds to start, so its `PATH` is read only if nothing else
  * was found, or if a missing program has left the directory that it creates when it runs.
  *
+ * macOS has no `timeout`, so `run_with_timeout` starts a timer beside the command. Whichever ends
+ * first kills the other.
+ *
  * A tmux client may be unable to talk to a server of another version, so among several binaries
  * the first one that can is also printed ahead of the others.
  */

@@ -6,8 +6,13 @@ import {
   validateSessionId,
 } from './TranscriptLocator';
 
-// A crashed Claude Code leaves its pid file, and another process can get that pid. The name of a
-// project's directory can be hashed, so the transcript is searched by session id.
+/**
+ * Takes `SESSION_ID`, or an empty string and `PID…`. Prints `session ID`, then `path PATH` for the
+ * newest transcript of that session.
+ *
+ * A crashed Claude Code leaves its pid file, and another process can get that pid. The name of a
+ * project's directory can be hashed, so the transcript is searched by session id.
+ */
 const LOCATE_SCRIPT = `
 root=\${CLAUDE_CONFIG_DIR:-$HOME/.claude} session_id=$1
 shift

@@ -6,9 +6,14 @@ const RECENT_FILE_COUNT = 300;
 /** Applies separately to the threads that have the title's name and to the others. */
 const MAX_CANDIDATE_COUNT = 6;
 const CANDIDATE_BYTES = 4096;
+const THREAD_ID_LENGTH = 36;
+const FILE_NAME_END_LENGTH = THREAD_ID_LENGTH + '.jsonl'.length;
 
-// Reads paths, newest first. A file's first line is its session_meta, and its name ends with the
-// thread id. The index has a line for each name that a thread has had.
+/**
+ * Reads paths, newest first, and prints `named PATH` or `other PATH` for those of the pane's directory
+ * that are not a subagent's. A file's first line is its session_meta, and its name ends with the
+ * thread id. The index has a line for each name that a thread has had, of which the last counts.
+ */
 const SELECT_CANDIDATES_PROGRAM = String.raw`
 BEGIN {
   while ((getline entry < ENVIRON["index_path"]) > 0) {
@@ -19,7 +24,7 @@ BEGIN {
   }
 }
 {
-  is_named = named[substr($0, length($0) - 41, 36)] + 0
+  is_named = named[substr($0, length($0) - ${FILE_NAME_END_LENGTH} + 1, ${THREAD_ID_LENGTH})] + 0
   if (counts[is_named] >= ${MAX_CANDIDATE_COUNT} || (!is_named && NR > ${RECENT_FILE_COUNT})) next
   meta = ""; getline meta < $0; close($0)
   if (index(meta, "\"subagent\":")) next
@@ -28,6 +33,10 @@ BEGIN {
   print (is_named ? "named" : "other"), $0
 }`;
 
+/**
+ * Takes `THREAD_ID NAME_FIELD DIRECTORY_FIELD RECORD_PATTERN PID…`. The only file that the processes
+ * hold open needs no comparison with the screen, so its page is left out.
+ */
 const LOCATE_SCRIPT = `
 root=\${CODEX_HOME:-$HOME/.codex} thread_id=$1 record_pattern=$4 output_pattern=$4
 export name_field="$2" directory_field="$3" index_path="$root/session_index.jsonl" open_paths=
