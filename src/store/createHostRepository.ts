@@ -24,6 +24,6 @@ export function createHostRepository(
     getKnownHostKey: (hostId) => hostStore.getState().knownHostKeys[hostId],
     setKnownHostKey: hostStore.getState().setKnownHostKey,
     recordConnection: hostStore.getState().recordConnection,
-    getDeviceId: () => settingsStore.getState().deviceId.replaceAll('-', ''),
+    getDeviceId: (hostId) => `${settingsStore.getState().deviceId}${hostId}`.replaceAll('-', ''),
   };
 }

@@ -131,7 +131,7 @@ export interface MultiplexerOptions {
   transport: SshTransport;
   /** Absolute paths of the installed binaries, in order of preference; never empty. */
   binaryPaths: string[];
-  /** A random alphanumeric id that is constant for one installation of the app. */
+  /** A random alphanumeric id that is constant for one saved host of one installation of the app. */
   deviceId: string;
 }
 

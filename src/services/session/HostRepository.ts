@@ -9,5 +9,9 @@ export interface HostRepository {
   /** Reads the keychain. Undefined if the secret is missing. */
   readCredential(host: Host): Promise<SshCredential | undefined>;
   recordConnection(hostId: string, detected: MultiplexerKind[]): Promise<void>;
-  getDeviceId(): string;
+  /**
+   * Marks what this device leaves running through one saved host. Two saved hosts can name the same
+   * account, and with one id each would end the other's channels as stale.
+   */
+  getDeviceId(hostId: string): string;
 }

@@ -144,7 +144,7 @@ export class HostSession implements SessionContext {
     const { hostRepository } = this.dependencies;
     const multiplexers = await detectMultiplexers(
       link.transport,
-      hostRepository.getDeviceId(),
+      hostRepository.getDeviceId(this.hostId),
     ).catch(() => undefined);
     if (this.link !== link) return;
     if (!multiplexers) return this.connection.fail({ code: 'detectionFailed' });
