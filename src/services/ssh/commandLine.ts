@@ -1,3 +1,5 @@
+import { Buffer } from 'buffer';
+
 import { createNonce } from '../common/createNonce';
 import { quoteShellArgument } from './quoteShellArgument';
 import { SshError } from './SshError';
@@ -27,7 +29,7 @@ export function createCommandLine(command: RemoteCommand, hasPty: boolean): Comm
   if (commandLine.includes('\0')) {
     throw new SshError('notStarted', `An argument of ${command.name} contains a NUL character`);
   }
-  if (new TextEncoder().encode(commandLine).length > MAX_COMMAND_LINE_BYTES) {
+  if (Buffer.byteLength(commandLine) > MAX_COMMAND_LINE_BYTES) {
     throw new SshError('notStarted', `${command.name} exceeds ${MAX_COMMAND_LINE_BYTES} bytes`);
   }
   return { commandLine, marker: `<${nonce}>` };

@@ -2,6 +2,7 @@ import { z } from 'zod/v4';
 import type { PersistStorage, StorageValue } from 'zustand/middleware';
 
 import { createTaskQueue } from '../../services/common/createTaskQueue';
+import { parseJson } from '../../services/common/parseJson';
 import type { KeyValueStorage } from '../../types/dependencies';
 import { StorageError } from './StorageError';
 
@@ -66,14 +67,6 @@ export class ValidatedStorage<Data> implements PersistStorage<Data, Promise<void
       throw new StorageError('invalidData', name);
     }
     return { state: state.data, version: this.version };
-  }
-}
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
   }
 }
 

@@ -20,7 +20,7 @@ export function findRegionStart(lines: string[], endIndex: number): number {
 }
 
 /** Parses a row whose label and description are two columns that wrap separately. */
-export function parseColumnRow(row: ListRow): Omit<PromptOption, 'role'> {
+function parseColumnRow(row: ListRow): Omit<PromptOption, 'role'> {
   const cells = row.lines.map((line) => {
     const gapIndex = getIndent(line) > 0 ? 0 : line.indexOf('  ');
     return gapIndex < 0 ? [line, ''] : [line.slice(0, gapIndex), line.slice(gapIndex)];

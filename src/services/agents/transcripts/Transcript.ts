@@ -2,10 +2,11 @@ import isEqual from 'fast-deep-equal';
 
 import type { SupportedAgent } from '../../../types/agent';
 import type { Conversation } from '../../../types/chat';
+import { parseJson } from '../../common/parseJson';
 import { ConversationBuilder, type TranscriptEntry } from './ConversationBuilder';
 import { InputLog } from './InputLog';
 import type { TranscriptEvent, TranscriptFormat } from './TranscriptFormat';
-import { parseJson, readObject, readString } from './jsonValues';
+import { readObject, readString } from './jsonValues';
 import { getTranscriptFormat } from './transcriptRegistry';
 
 const OVERSIZED_RECORD_EVENT: TranscriptEvent = {

@@ -19,15 +19,6 @@ export function readObjects(value: unknown): JsonObject[] {
   return readArray(value).map(readObject);
 }
 
-/** Returns undefined if `text` is not JSON. */
-export function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-}
-
 /** Reads content that is either a string or a list of blocks, of which some have a `text`. */
 export function readContentText(content: unknown): string {
   if (typeof content === 'string') return content;

@@ -4,7 +4,7 @@ import { MAX_EXEC_OUTPUT_BYTES } from '../../../constants/limits';
 import { LineDecoder } from '../../common/LineDecoder';
 import type { RemoteCommand, SshChannel, SshTransport, TerminalSize } from '../../ssh/SshTransport';
 import type { TerminalAttachment, TerminalEndReason, TerminalListener } from '../Multiplexer';
-import { parseJson, terminalMessageSchema } from './herdrSchemas';
+import { parseWithSchema, terminalMessageSchema } from './herdrSchemas';
 import { formatInput, formatResize, formatScroll, RELEASE_MESSAGE } from './terminalInput';
 
 /**
@@ -102,7 +102,7 @@ export class HerdrTerminal implements TerminalAttachment {
   }
 
   private handleLine(line: string): void {
-    const message = parseJson(terminalMessageSchema, line);
+    const message = parseWithSchema(terminalMessageSchema, line);
     if (message?.type === 'terminal.frame') {
       if (!this.hasReceivedFrame) this.options.listener.onData(Buffer.from(EMULATOR_SETUP));
       this.hasReceivedFrame = true;

@@ -1,4 +1,4 @@
-import isDeepEqual from 'fast-deep-equal';
+import isEqual from 'fast-deep-equal';
 
 import type { AgentKind } from '../../../types/agent';
 import type { Container } from '../../../types/pane';
@@ -129,7 +129,7 @@ function buildPanes(
 }
 
 function reuseIfEqual<Value>(value: Value, previousValue: Value | undefined): Value {
-  return previousValue !== undefined && isDeepEqual(value, previousValue) ? previousValue : value;
+  return previousValue !== undefined && isEqual(value, previousValue) ? previousValue : value;
 }
 
 /** Whatever equals its counterpart in `previous` keeps that object's identity. */

@@ -3,7 +3,7 @@ import type { z } from 'zod/v4';
 import type { ExecResult } from '../../ssh/SshTransport';
 import { MultiplexerError } from '../Multiplexer';
 import { DIRECTORY_NOT_FOUND_EXIT_CODE } from '../startDirectory';
-import { findApiError, parseJson } from './herdrSchemas';
+import { findApiError, parseWithSchema } from './herdrSchemas';
 
 export function createCommandError(result: ExecResult): MultiplexerError {
   if (result.exitCode === DIRECTORY_NOT_FOUND_EXIT_CODE) {
@@ -21,7 +21,7 @@ export function parseResponse<Schema extends z.ZodType>(
   schema: Schema,
   stdout: string,
 ): z.output<Schema> {
-  const response = parseJson(schema, stdout);
+  const response = parseWithSchema(schema, stdout);
   if (response === undefined) {
     throw new MultiplexerError('commandFailed', 'The herdr response does not match its schema');
   }

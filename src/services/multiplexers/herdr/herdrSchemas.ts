@@ -1,5 +1,6 @@
 import { z } from 'zod/v4';
 
+import { parseJson } from '../../common/parseJson';
 import { LOCAL_ID_PATTERN } from './herdrIds';
 
 // Unknown keys are ignored, and an optional field of an unexpected type counts as absent.
@@ -98,18 +99,14 @@ export const terminalMessageSchema = z.discriminatedUnion('type', [
 ]);
 
 /** Returns undefined if `text` is not JSON or does not match `schema`. */
-export function parseJson<Schema extends z.ZodType>(
+export function parseWithSchema<Schema extends z.ZodType>(
   schema: Schema,
   text: string,
 ): z.output<Schema> | undefined {
-  try {
-    return schema.safeParse(JSON.parse(text)).data;
-  } catch {
-    return undefined;
-  }
+  return schema.safeParse(parseJson(text)).data;
 }
 
 /** Startup files and herdr's warnings share standard error with the error response. */
 export function findApiError(lines: string[]): { code: string } | undefined {
-  return lines.map((line) => parseJson(errorResponseSchema, line)).find(Boolean)?.error;
+  return lines.map((line) => parseWithSchema(errorResponseSchema, line)).find(Boolean)?.error;
 }

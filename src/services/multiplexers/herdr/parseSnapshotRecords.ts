@@ -2,7 +2,7 @@ import type { MultiplexerProblem, MultiplexerProblemCode } from '../../../types/
 import { DEFAULT_SESSION_NAME, qualifyId } from './herdrIds';
 import {
   findApiError,
-  parseJson,
+  parseWithSchema,
   sessionListSchema,
   snapshotResponseSchema,
   type HerdrTree,
@@ -62,7 +62,7 @@ function checkVersion(version: string | undefined): MultiplexerProblem | undefin
 }
 
 function parseTree(lines: string[]): { tree?: HerdrTree; problem?: MultiplexerProblem } {
-  const tree = parseJson(snapshotResponseSchema, joinFragments(lines))?.result.snapshot;
+  const tree = parseWithSchema(snapshotResponseSchema, joinFragments(lines))?.result.snapshot;
   if (!tree) return { problem: diagnoseOutput(lines) };
   const versionProblem = checkVersion(parseVersion(tree.version));
   return versionProblem ? { problem: versionProblem } : { tree };
@@ -98,7 +98,7 @@ export function parseSnapshotRecords(records: string[]): HerdrState {
 
   const treeLinesBySession = groupByFirstWord(groups.get('tree'));
   const sessionLines = groups.get('sessions') ?? [];
-  if (!parseJson(sessionListSchema, joinFragments(sessionLines))) {
+  if (!parseWithSchema(sessionListSchema, joinFragments(sessionLines))) {
     state.problems.push(diagnoseOutput(sessionLines));
   } else if (treeLinesBySession.size === 0) {
     state.problems.push({ code: 'notRunning' });

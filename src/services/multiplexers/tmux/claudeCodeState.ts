@@ -1,4 +1,6 @@
 import { z } from 'zod/v4';
+
+import { parseJson } from '../../common/parseJson';
 import type { PaneSnapshot } from '../Multiplexer';
 
 export type ClaudeCodeState = Pick<PaneSnapshot, 'reportedStatus' | 'agentSessionId'>;
@@ -17,10 +19,8 @@ const stateFileSchema = z.object({
 /** Parses Claude Code's `sessions/<pid>.json`. Returns undefined for a missing or partial file. */
 export function parseClaudeCodeState(jsonText: string): ClaudeCodeState | undefined {
   if (jsonText === '') return undefined;
-  try {
-    const { sessionId, status } = stateFileSchema.parse(JSON.parse(jsonText));
-    return { agentSessionId: sessionId, reportedStatus: status && REPORTED_STATUSES[status] };
-  } catch {
-    return undefined;
-  }
+  const state = stateFileSchema.safeParse(parseJson(jsonText)).data;
+  if (!state) return undefined;
+  const { sessionId, status } = state;
+  return { agentSessionId: sessionId, reportedStatus: status && REPORTED_STATUSES[status] };
 }

@@ -1,9 +1,9 @@
 import type { ToolCall, ToolResult } from '../../../../types/chat';
+import { parseJson } from '../../../common/parseJson';
 import type { TranscriptEvent } from '../../transcripts/TranscriptFormat';
 import { splitLines } from '../../transcripts/createDiff';
 import {
   type JsonObject,
-  parseJson,
   readArray,
   readContentText,
   readObject,

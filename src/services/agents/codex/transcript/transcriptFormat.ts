@@ -1,3 +1,4 @@
+import { parseJson } from '../../../common/parseJson';
 import {
   COMPACTION_NOTICE,
   INTERRUPT_NOTICE,
@@ -6,7 +7,6 @@ import {
 } from '../../transcripts/TranscriptFormat';
 import {
   type JsonObject,
-  parseJson,
   readArray,
   readContentText,
   readObject,
