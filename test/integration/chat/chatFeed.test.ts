@@ -2,27 +2,20 @@ import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { startScriptedAgent } from '../../../dev/agents/startScriptedAgent';
-import { type SshdFixture, startSshdFixture } from '../../../dev/sshd/startSshdFixture';
-import { ChatFeed } from '../../../src/services/chat/ChatFeed';
+import type { SshdFixture } from '../../../dev/sshd/startSshdFixture';
 import type { HostSession } from '../../../src/services/session/HostSession';
 import type { SupportedAgent } from '../../../src/types/agent';
-import { connectFixtureSession, waitForPane } from '../../support/createFixtureSession';
+import { waitForPane } from '../../support/createFixtureSession';
 import { waitUntil } from '../../support/waitUntil';
+import { openSession, startChatFeed, startHost } from '../resources';
 import { listTexts } from './setUpTranscriptHost';
 
 let fixture: SshdFixture;
 let session: HostSession;
-const feeds: ChatFeed[] = [];
 
 beforeEach(async () => {
-  fixture = await startSshdFixture();
-  session = await connectFixtureSession(fixture);
-});
-
-afterEach(async () => {
-  feeds.splice(0).forEach((feed) => feed.dispose());
-  session.connection.close();
-  await fixture.stop();
+  fixture = await startHost();
+  session = await openSession(fixture);
 });
 
 async function startAgent(agent: SupportedAgent, windowName: string, promptText?: string) {
@@ -33,9 +26,7 @@ async function startAgent(agent: SupportedAgent, windowName: string, promptText?
 
 async function openChat(paneId: string) {
   const pane = await waitForPane(session, ({ id, hasInputBox }) => id === paneId && hasInputBox);
-  const feed = new ChatFeed(session, pane.key);
-  feeds.push(feed);
-  feed.start();
+  const feed = startChatFeed(session, pane.key);
   const getContent = () => feed.store.getState().content;
   return {
     feed,

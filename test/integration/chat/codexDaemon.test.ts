@@ -1,12 +1,11 @@
 import { createTextOutput } from '../../../dev/codex/modelOutputs';
 import { startCodex } from '../../../dev/codex/startCodex';
 import { type ModelServer, startModelServer } from '../../../dev/codex/startModelServer';
-import { type SshdFixture, startSshdFixture } from '../../../dev/sshd/startSshdFixture';
-import { ChatFeed } from '../../../src/services/chat/ChatFeed';
+import type { SshdFixture } from '../../../dev/sshd/startSshdFixture';
 import type { HostSession } from '../../../src/services/session/HostSession';
-import { connectFixtureSession } from '../../support/createFixtureSession';
 import { waitUntil } from '../../support/waitUntil';
 import { SessionPane } from '../replies/SessionPane';
+import { addCleanup, openSession, startChatFeed, startHost } from '../resources';
 import { listTexts } from './setUpTranscriptHost';
 
 // The real Codex, twice in one directory. The model server gives every thread the same name.
@@ -14,30 +13,21 @@ import { listTexts } from './setUpTranscriptHost';
 let fixture: SshdFixture;
 let model: ModelServer;
 let session: HostSession;
-const feeds: ChatFeed[] = [];
 
 beforeEach(async () => {
-  fixture = await startSshdFixture();
   model = await startModelServer();
-  session = await connectFixtureSession(fixture);
-});
-
-afterEach(async () => {
-  feeds.splice(0).forEach((feed) => feed.dispose());
-  session.connection.close();
-  await fixture.stop();
-  await model.stop();
+  addCleanup(model.stop);
+  fixture = await startHost();
+  session = await openSession(fixture);
 });
 
 async function openCodexChat(args: string[] = []) {
   const { paneId } = await startCodex(fixture, model, { args, columnCount: 80 });
-  await fixture.runTmux('rename-session', '-t', paneId, `codex${feeds.length}`);
+  await fixture.runTmux('rename-session', '-t', paneId, `codex${paneId.slice(1)}`);
   const pane = new SessionPane(session, paneId);
   await pane.waitForPrompt(({ subject }) => subject === 'trust');
   await pane.chooseOption('Trust and continue');
-  const feed = new ChatFeed(session, (await pane.waitForInputBox()).key);
-  feeds.push(feed);
-  feed.start();
+  const feed = startChatFeed(session, (await pane.waitForInputBox()).key);
   const getContent = () => feed.store.getState().content;
 
   async function runTurn(promptText: string, answerText: string): Promise<void> {

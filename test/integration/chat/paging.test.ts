@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 
-import { startFaultProxy } from '../../../dev/sshd/startFaultProxy';
 import { parseTranscript } from '../../../src/services/agents/parseTranscript';
 import { TRUNCATION_MARKER } from '../../../src/services/agents/transcripts/TranscriptFormat';
 import type { ChatMessage } from '../../../src/types/chat';
@@ -12,6 +11,7 @@ import {
   formatRecords,
   listTranscriptRecordings,
 } from '../../support/transcriptRecords';
+import { startProxy } from '../resources';
 import { listTexts, setUpTranscriptHost } from './setUpTranscriptHost';
 
 const KB = 1024;
@@ -45,19 +45,15 @@ test.each([
   ['images', () => formatImagePrompt(5 * MB).repeat(10)],
   ['one line', () => formatClaudePrompts('"word" '.repeat(6 * MB))],
 ])('opening 50 MB of %s transfers under 300 KB', async (_, createText) => {
-  const proxy = await startFaultProxy({ targetPort: getFixture().port });
-  try {
-    const transport = await connect(proxy.port);
-    const { waitForText } = await openTranscript(createText() + formatClaudePrompts('last'), {
-      transport,
-    });
+  const proxy = await startProxy(getFixture());
+  const transport = await connect(proxy.port);
+  const { waitForText } = await openTranscript(createText() + formatClaudePrompts('last'), {
+    transport,
+  });
 
-    await waitForText('last');
+  await waitForText('last');
 
-    expect(proxy.getByteCount()).toBeLessThan(300 * KB);
-  } finally {
-    await proxy.stop();
-  }
+  expect(proxy.getByteCount()).toBeLessThan(300 * KB);
 });
 
 test('arbitrary text survives the host’s filter', async () => {

@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { connectToFixture } from '../../../dev/sshd/connectToFixture';
 import { type SshdFixture, startSshdFixture } from '../../../dev/sshd/startSshdFixture';
 import { TranscriptReader } from '../../../src/services/chat/TranscriptReader';
 import type { SshTransport } from '../../../src/services/ssh/SshTransport';
 import type { SupportedAgent } from '../../../src/types/agent';
 import type { ChatContent, TranscriptContent } from '../../../src/types/chat';
 import { waitUntil } from '../../support/waitUntil';
+import { addCleanup, openTransport } from '../resources';
 
 export function listTexts(content: ChatContent | undefined): string[] {
   return content?.kind === 'transcript' ? content.messages.map(({ text }) => text) : [];
@@ -17,18 +17,12 @@ export function listTexts(content: ChatContent | undefined): string[] {
 /** Registers the hooks that give a test file one sshd, and each test its own connections. */
 export function setUpTranscriptHost() {
   let fixture: SshdFixture;
-  const cleanups: (() => void)[] = [];
   beforeAll(async () => {
     fixture = await startSshdFixture();
   });
-  afterEach(() => cleanups.splice(0).forEach((cleanup) => cleanup()));
   afterAll(() => fixture.stop());
 
-  async function connect(port?: number): Promise<SshTransport> {
-    const transport = await connectToFixture(fixture, { port });
-    cleanups.push(() => transport.close());
-    return transport;
-  }
+  const connect = (port?: number) => openTransport(fixture, port);
 
   async function openTranscript(
     text: string,
@@ -44,7 +38,7 @@ export function setUpTranscriptHost() {
       },
     );
     reader.setTransport(options.transport ?? (await connect()));
-    cleanups.unshift(() => reader.setTransport(undefined));
+    addCleanup(() => reader.setTransport(undefined));
 
     const waitForContent = (predicate: (content: TranscriptContent) => unknown = () => true) =>
       waitUntil(

@@ -15,6 +15,7 @@ import type {
 } from '../../../src/services/multiplexers/Multiplexer';
 import type { SshTransport } from '../../../src/services/ssh/SshTransport';
 import type { MultiplexerKind } from '../../../src/types/host';
+import { waitForNoConnectionProcesses } from '../../support/waitForNoConnectionProcesses';
 import { waitUntil } from '../../support/waitUntil';
 
 export const PHONE_SIZE = { columnCount: 50, rowCount: 30 };
@@ -84,10 +85,8 @@ export class TestHost {
     return { watcher, snapshots, onEnd, getPane };
   }
 
-  async waitForNoConnectionProcesses(): Promise<void> {
-    await waitUntil(async () => (await this.fixture.listConnectionProcesses()).length === 0, {
-      timeoutMs: 90_000,
-    });
+  waitForNoConnectionProcesses(): Promise<void> {
+    return waitForNoConnectionProcesses(this.fixture);
   }
 
   async stop(): Promise<void> {

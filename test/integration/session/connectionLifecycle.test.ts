@@ -1,7 +1,7 @@
 import { startScriptedAgent } from '../../../dev/agents/startScriptedAgent';
 import { findFreePort } from '../../../dev/sshd/loopback';
-import { startFaultProxy, type FaultProxy } from '../../../dev/sshd/startFaultProxy';
-import { startSshdFixture, type SshdFixture } from '../../../dev/sshd/startSshdFixture';
+import type { FaultProxy } from '../../../dev/sshd/startFaultProxy';
+import type { SshdFixture } from '../../../dev/sshd/startSshdFixture';
 import { generateKeyPair } from '../../../src/services/keys/generateKeyPair';
 import type { HostSession } from '../../../src/services/session/HostSession';
 import type { ConnectionState } from '../../../src/types/session';
@@ -11,20 +11,16 @@ import {
   waitForPane,
 } from '../../support/createFixtureSession';
 import { waitUntil } from '../../support/waitUntil';
+import { addCleanup, startHost, startProxy } from '../resources';
 
 let fixture: SshdFixture;
 let proxy: FaultProxy;
 let session: HostSession;
 
 beforeEach(async () => {
-  fixture = await startSshdFixture();
-  proxy = await startFaultProxy({ targetPort: fixture.port });
-});
-
-afterEach(async () => {
-  session.connection.close();
-  await proxy.stop();
-  await fixture.stop();
+  fixture = await startHost();
+  proxy = await startProxy(fixture);
+  addCleanup(() => session.connection.close());
 });
 
 async function waitForState(expectedState: ConnectionState) {
@@ -100,7 +96,6 @@ describe('an open connection', () => {
     await proxy.stop();
 
     expect((await waitForState('failed')).failure).toEqual({ code: 'connectionLost' });
-    proxy = await startFaultProxy({ targetPort: fixture.port });
   });
 
   test('does not authenticate again to a host whose key changed', async () => {

@@ -5,7 +5,7 @@ import type { AuthContext, Prompt } from 'ssh2';
 import { generateKeyPair } from '../../../src/services/keys/generateKeyPair';
 import type { SshCredential } from '../../../src/types/host';
 import { connectToInProcessServer } from './inProcessServer';
-import { createTransport, startHost } from './resources';
+import { createTransport, startHost } from '../resources';
 
 const PASSWORD = "pä55 wörd '世界'";
 const PASSWORD_CREDENTIAL: SshCredential = { type: 'password', password: PASSWORD };
@@ -48,14 +48,21 @@ test('logs in with a password in one request', async () => {
   expect(attemptedMethods).toEqual(['password']);
 });
 
-test('offers a wrong password only once, and keeps it out of the error', async () => {
+test('offers a wrong password only once', async () => {
   const { transport, attemptedMethods } = await connectToInProcessServer(checkPassword);
+
+  await expect(transport.authenticate(WRONG_CREDENTIAL)).rejects.toMatchObject(REFUSED);
+
+  expect(attemptedMethods).toEqual(['password', 'none']);
+});
+
+test('keeps a wrong password out of the error', async () => {
+  const { transport } = await connectToInProcessServer(checkPassword);
 
   const error: unknown = await transport.authenticate(WRONG_CREDENTIAL).catch((reason) => reason);
 
   expect(error).toMatchObject(REFUSED);
   expect(inspect(error)).not.toContain('wrong-secret');
-  expect(attemptedMethods).toEqual(['password', 'none']);
 });
 
 test('answers a keyboard-interactive password prompt, and the empty request that PAM adds', async () => {

@@ -7,7 +7,7 @@ import type { SshTransport } from '../../../src/services/ssh/SshTransport';
 import { waitUntil } from '../../support/waitUntil';
 import { createCommand, createEchoCommand, HANGING_COMMAND, TERMINAL_SIZE } from './commands';
 import { RecordingListener } from './RecordingListener';
-import { startConnection } from './resources';
+import { startConnection } from '../resources';
 
 /** A channel's window, the client's buffer, and what sshd and the kernel hold for a command. */
 const MAX_STREAM_BACKLOG_BYTES = 768 * 1024;

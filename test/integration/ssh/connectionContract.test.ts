@@ -21,6 +21,22 @@ describe.each(HARNESS_FACTORIES)('%s', (_name, createHarness) => {
     await harness.stop();
   });
 
+  async function openObservedConnection() {
+    const transport = await logIn(harness);
+    const onDisconnect = jest.fn();
+    transport.onDisconnect(onDisconnect);
+    return { transport, onDisconnect };
+  }
+
+  /** Logs in, and leaves one command running and one stream open. */
+  async function openBusyConnection() {
+    const connection = await openObservedConnection();
+    const execution = connection.transport.exec(HANGING_COMMAND);
+    const listener = new RecordingListener();
+    await connection.transport.openChannel(REPEAT_COMMAND, listener);
+    return { ...connection, execution, listener };
+  }
+
   test('knows the host key before any authentication attempt', async () => {
     const transport = harness.createTransport();
 
@@ -130,12 +146,7 @@ describe.each(HARNESS_FACTORIES)('%s', (_name, createHarness) => {
   });
 
   test('a drop interrupts a running command, ends streams and is reported once', async () => {
-    const transport = await logIn(harness);
-    const onDisconnect = jest.fn();
-    transport.onDisconnect(onDisconnect);
-    const execution = transport.exec(HANGING_COMMAND);
-    const listener = new RecordingListener();
-    await transport.openChannel(REPEAT_COMMAND, listener);
+    const { transport, onDisconnect, execution, listener } = await openBusyConnection();
 
     harness.dropConnections();
 
@@ -148,12 +159,7 @@ describe.each(HARNESS_FACTORIES)('%s', (_name, createHarness) => {
   });
 
   test('close rejects pending calls and calls no listener', async () => {
-    const transport = await logIn(harness);
-    const onDisconnect = jest.fn();
-    transport.onDisconnect(onDisconnect);
-    const execution = transport.exec(HANGING_COMMAND);
-    const listener = new RecordingListener();
-    await transport.openChannel(REPEAT_COMMAND, listener);
+    const { transport, onDisconnect, execution, listener } = await openBusyConnection();
 
     transport.close();
     transport.close();
@@ -166,9 +172,7 @@ describe.each(HARNESS_FACTORIES)('%s', (_name, createHarness) => {
 
   test('notices a silently dead link within 10 s', async () => {
     installFakeTimers();
-    const transport = await logIn(harness);
-    const onDisconnect = jest.fn();
-    transport.onDisconnect(onDisconnect);
+    const { onDisconnect } = await openObservedConnection();
 
     harness.stall();
     await jest.advanceTimersByTimeAsync(10_000);
@@ -191,9 +195,7 @@ describe.each(HARNESS_FACTORIES)('%s', (_name, createHarness) => {
   });
 
   test('probe drops a connection that does not respond', async () => {
-    const transport = await logIn(harness);
-    const onDisconnect = jest.fn();
-    transport.onDisconnect(onDisconnect);
+    const { transport, onDisconnect } = await openObservedConnection();
     harness.stall();
 
     await expect(transport.probe(50)).rejects.toMatchObject({ code: 'timeout' });

@@ -6,7 +6,7 @@ import type { OpenSocket } from '../../../src/services/ssh/TcpSocket';
 import { waitUntil } from '../../support/waitUntil';
 import { createCommand, createEchoCommand } from './commands';
 import { logInToInProcessServer } from './inProcessServer';
-import { addCleanup, createTransport, startConnection, startHost } from './resources';
+import { addCleanup, createTransport, startConnection, startHost } from '../resources';
 
 const KEX_REPLY_MESSAGE = 31;
 const LONG_TEXT = '0123456789é'.repeat(20_000);

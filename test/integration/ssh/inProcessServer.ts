@@ -13,7 +13,7 @@ import {
 
 import { closeServer, listenOnLoopback, LOOPBACK_ADDRESS } from '../../../dev/sshd/loopback';
 import { generateKeyPair } from '../../../src/services/keys/generateKeyPair';
-import { addCleanup, createTransport } from './resources';
+import { addCleanup, createTransport } from '../resources';
 
 function generateHostKey(): ParsedKey {
   const key = utils.parseKey(generateKeyPair('').privateKey);

@@ -6,7 +6,7 @@ import fc from 'fast-check';
 import { waitUntil } from '../../support/waitUntil';
 import { createCommand, createEchoCommand, TERMINAL_SIZE } from './commands';
 import { RecordingListener } from './RecordingListener';
-import { startConnection } from './resources';
+import { startConnection } from '../resources';
 
 const SHELL_SYNTAX = [
   ...`'"\\$\`!*?~#%&;|<>(){}[]= \n\r\t-`,

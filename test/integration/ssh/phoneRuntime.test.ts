@@ -10,7 +10,7 @@ import { waitUntil } from '../../support/waitUntil';
 import { createEchoCommand, REPEAT_COMMAND, TERMINAL_SIZE } from './commands';
 import { loadPhoneModules } from './loadPhoneModules';
 import { RecordingListener } from './RecordingListener';
-import { addCleanup, startHost } from './resources';
+import { addCleanup, startHost } from '../resources';
 
 const PASSPHRASE = 'pässphrase';
 
