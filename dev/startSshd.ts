@@ -1,10 +1,9 @@
 // `npm run dev:sshd`: a real sshd on loopback, with scripted agents in tmux and in the fake herdr.
 import path from 'node:path';
 
-import { quoteShellArgument } from '../src/services/ssh/quoteShellArgument';
-import { prepareScriptedAgent } from './agents/prepareScriptedAgent';
 import { startScriptedAgent, type TmuxAgentOptions } from './agents/startScriptedAgent';
 import { installFakeHerdr } from './herdr/installFakeHerdr';
+import { startHerdrAgent } from './herdr/startHerdrAgent';
 import { startSshdFixture, type SshdFixture } from './sshd/startSshdFixture';
 
 const REPLY_DELAY_MS = 4_000;
@@ -25,11 +24,13 @@ const TMUX_AGENTS: TmuxAgentOptions[] = [
   { agent: 'claude-code', sessionName: 'docs', windowName: 'guide' },
 ];
 
-async function startHerdrAgent(fixture: SshdFixture): Promise<void> {
+async function startHerdr(fixture: SshdFixture): Promise<void> {
   const { defaultSession } = await installFakeHerdr(fixture);
   const options = [{ label: 'Session cookies' }, { label: 'Bearer tokens' }];
-  const { commandLine, directory, waitForStart } = await prepareScriptedAgent(fixture, {
+  await startHerdrAgent(fixture, defaultSession, {
     agent: 'claude-code',
+    workspaceLabel: 'web',
+    tabLabel: 'sign-in',
     directory: path.join(fixture.homeDirectory, 'web'),
     replyDelayMs: REPLY_DELAY_MS,
     request: {
@@ -37,13 +38,6 @@ async function startHerdrAgent(fixture: SshdFixture): Promise<void> {
       questions: [{ header: 'Sign-in', text: 'How should the client authenticate?', options }],
     },
   });
-  await defaultSession.createPane({
-    workspaceLabel: 'web',
-    tabLabel: 'sign-in',
-    directory,
-    command: commandLine.map(quoteShellArgument).join(' '),
-  });
-  await waitForStart();
 }
 
 function formatLogin(fixture: SshdFixture): string {
@@ -68,7 +62,7 @@ async function startSshd(): Promise<void> {
     for (const options of TMUX_AGENTS) {
       await startScriptedAgent(fixture, { ...options, replyDelayMs: REPLY_DELAY_MS });
     }
-    await startHerdrAgent(fixture);
+    await startHerdr(fixture);
     console.log(formatLogin(fixture));
     await stopSignal;
   } finally {

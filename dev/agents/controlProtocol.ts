@@ -7,7 +7,6 @@ import type { AgentOptions } from './SimulatedAgent';
 export interface ProgramOptions extends AgentOptions {
   homeDirectory: string;
   controlSocketPath: string;
-  processTitle?: string;
   replyDelayMs?: number;
 }
 

@@ -21,8 +21,6 @@ export interface ScriptedAgentOptions extends Omit<AgentOptions, 'directory'> {
   directory?: string;
   /** A prompt to show from the start. */
   request?: AgentRequest;
-  /** The command line that `ps` reports. The default is `claude` or `codex`. */
-  processTitle?: string;
   /** If set, the agent ends its turn this long after each answer or message. */
   replyDelayMs?: number;
 }
@@ -52,7 +50,6 @@ export async function prepareScriptedAgent(
     title,
     mode,
     request,
-    processTitle,
     replyDelayMs,
     directory = join(homeDirectory, 'api'),
   }: ScriptedAgentOptions,
@@ -65,7 +62,6 @@ export async function prepareScriptedAgent(
     directory,
     homeDirectory,
     controlSocketPath,
-    processTitle,
     replyDelayMs,
   };
   mkdirSync(directory, { recursive: true });

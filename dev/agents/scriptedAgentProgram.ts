@@ -94,7 +94,7 @@ function restoreTerminal(): void {
   process.stdout.write(`\x1b]2;\x07${restoreScreen}${EXIT_AGENT_MODES}`);
 }
 
-process.title = options.processTitle ?? processName;
+process.title = processName;
 process.stdin.setRawMode(true).setEncoding('utf8');
 process.stdout.write((usesAlternateScreen ? ENTER_ALTERNATE_SCREEN : '') + ENTER_AGENT_MODES);
 

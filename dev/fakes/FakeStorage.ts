@@ -12,8 +12,6 @@ export interface StorageBackend {
 export class FakeStorage implements KeyValueStorage, SecretStorage {
   shouldFailReads = false;
   shouldFailWrites = false;
-  /** The key of every read, in order. */
-  readonly readKeys: string[] = [];
   readonly items: StorageBackend;
 
   constructor(items: StorageBackend = new Map()) {
@@ -22,7 +20,6 @@ export class FakeStorage implements KeyValueStorage, SecretStorage {
 
   getSecret = async (key: string): Promise<string | undefined> => {
     if (this.shouldFailReads) throw new Error(`Simulated read failure for key ${key}`);
-    this.readKeys.push(key);
     return this.items.get(key);
   };
 

@@ -19,9 +19,8 @@ interface RenderAppOptions {
 /** Renders the whole app on fakes. The demo hosts react to input and otherwise stand still. */
 export async function renderApp({ scenario = 'demo', prepare }: RenderAppOptions = {}) {
   const dependencies = createFakeDependencies();
-  const scheduler = new ManualScheduler();
   const definition = typeof scenario === 'string' ? SCENARIOS[scenario] : scenario;
-  const { getHost } = await loadScenario(definition, dependencies, scheduler);
+  const { getHost } = await loadScenario(definition, dependencies, new ManualScheduler());
   await prepare?.({ dependencies, getHost });
 
   async function startApp() {
@@ -38,10 +37,5 @@ export async function renderApp({ scenario = 'demo', prepare }: RenderAppOptions
     view = await startApp();
   }
 
-  /** Runs what the demo hosts have scheduled, such as an agent's reply. */
-  function advanceHosts(): Promise<void> {
-    return act(async () => scheduler.runPendingTasks());
-  }
-
-  return { dependencies, getHost, restartApp, advanceHosts };
+  return { dependencies, getHost, restartApp };
 }

@@ -5,7 +5,7 @@ import { createUuid } from '../../../dev/fakes/createUuid';
 import { FakeStorage } from '../../../dev/fakes/FakeStorage';
 import type { SshdFixture } from '../../../dev/sshd/startSshdFixture';
 import { generateKeyPair } from '../../../src/services/keys/generateKeyPair';
-import { createPersistedStores } from '../../../src/store/createPersistedStores';
+import { openStores } from '../../support/createStoreFixture';
 
 export const REAL_HOST_NAME = 'Test host';
 
@@ -29,12 +29,11 @@ export async function saveRealHost(
 ): Promise<void> {
   const items = new Map<string, string>();
   const secrets = new Map<string, string>();
-  const { hostStore, keyStore } = createPersistedStores({
+  const { hostStore, keyStore } = await openStores({
     createUuid,
     keyValueStorage: new FakeStorage(items),
     secretStorage: new FakeStorage(secrets),
   });
-  await Promise.all([hostStore.load(), keyStore.load()]);
   const { key } = await keyStore.getState().addKey('Test key', generateKeyPair('test'));
   await sshd.authorizeKey(key.publicKey);
   const { hostname, username } = sshd;
