@@ -1,22 +1,16 @@
-import { readFile } from 'node:fs/promises';
-
-import subsetFont from 'subset-font';
-
 import { SYMBOL_FONT_FAMILY, TEXT_FONT_FAMILY } from '../terminal-page/fontFamilies';
-
-type CodePointRange = readonly [first: number, last: number];
+import {
+  type CodePointRange,
+  createFontSubset,
+  TEXT_FONT_PATHS,
+  TEXT_RANGES,
+} from './createFontSubset';
 
 interface EmbeddedFont {
   modulePath: string;
   ranges: readonly CodePointRange[];
   descriptors: string;
 }
-
-/** The Basic Multilingual Plane up to the end of the private use area, which has Powerline's. */
-const TEXT_RANGES: CodePointRange[] = [
-  [0x20, 0xd7ff],
-  [0xe000, 0xf8ff],
-];
 
 /** Punctuation, arrows, mathematical and technical symbols, shapes, dingbats and Braille. */
 const SYMBOL_RANGES: CodePointRange[] = [[0x2010, 0x2bff]];
@@ -29,12 +23,12 @@ function describeSymbolFace(sizePercentage: number): string {
 /** Among the faces of one family, a browser tries the last one first. */
 const EMBEDDED_FONTS: EmbeddedFont[] = [
   {
-    modulePath: '@expo-google-fonts/jetbrains-mono/400Regular/JetBrainsMono_400Regular.ttf',
+    modulePath: TEXT_FONT_PATHS.regular,
     ranges: TEXT_RANGES,
     descriptors: `font-family:"${TEXT_FONT_FAMILY}"`,
   },
   {
-    modulePath: '@expo-google-fonts/jetbrains-mono/700Bold/JetBrainsMono_700Bold.ttf',
+    modulePath: TEXT_FONT_PATHS.bold,
     ranges: TEXT_RANGES,
     descriptors: `font-family:"${TEXT_FONT_FAMILY}";font-weight:700`,
   },
@@ -58,25 +52,8 @@ const EMBEDDED_FONTS: EmbeddedFont[] = [
   },
 ];
 
-/** Omits emoji, so that the system's color font draws them. */
-function listCharacters(ranges: readonly CodePointRange[]): string {
-  return ranges
-    .flatMap(([first, last]) =>
-      Array.from({ length: last - first + 1 }, (_, index) => String.fromCodePoint(first + index)),
-    )
-    .join('')
-    .replace(/\p{Emoji_Presentation}/gu, '');
-}
-
 async function createFontFaceRule({ modulePath, ranges, descriptors }: EmbeddedFont) {
-  const font = await readFile(require.resolve(modulePath));
-  // Without layout features there are no ligatures, which would merge cells.
-  const subset = await subsetFont(font, listCharacters(ranges), {
-    targetFormat: 'woff',
-    keepFeatures: [],
-    noHinting: true,
-    notdefOutline: true,
-  });
+  const subset = await createFontSubset(modulePath, ranges, 'woff');
   return `@font-face{${descriptors};src:url(data:font/woff;base64,${subset.toString('base64')})}`;
 }
 
