@@ -50,6 +50,9 @@ export const sizes = {
 /** The minimum window width of each width class above `compact`. */
 export const breakpoints = { regular: 400, expanded: 700 } as const;
 
+/** Twice the size, as WCAG asks. At the 3.6 that iOS offers, a phone fits about one word a line. */
+export const MAX_FONT_SCALE = 2;
+
 /** Limits the system font scale in headers, pills and other chrome that cannot grow freely. */
 export const MAX_CHROME_FONT_SCALE = 1.3;
 

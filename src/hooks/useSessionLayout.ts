@@ -1,4 +1,5 @@
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes } from '../theme';
 import { useIsShortWindow } from './useIsShortWindow';
@@ -8,7 +9,8 @@ const MAX_SIDEBAR_FRACTION = 0.44;
 
 /** Decides whether a session's tree is a sidebar beside the chat or terminal. */
 export function useSessionLayout(isTerminalOpen: boolean) {
-  const { width } = useWindowDimensions();
+  const { left, right } = useSafeAreaInsets();
+  const width = useWindowDimensions().width - left - right;
   const isExpanded = useWidthClass() === 'expanded';
   const isShort = useIsShortWindow();
   return {

@@ -5,6 +5,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '../components/common/Icon';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { HostsScreen } from '../screens/HostsScreen';
 import { KeysScreen } from '../screens/KeysScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
@@ -12,6 +13,7 @@ import { colors, fontSizes } from '../theme';
 import type { TabRoutes } from './routes';
 
 const TAB_BAR_HEIGHT = 56;
+const SHORT_TAB_BAR_HEIGHT = 46;
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -24,6 +26,7 @@ function createTabOptions(label: string, icon: IconName): BottomTabNavigationOpt
 
 export function TabNavigator() {
   const insets = useSafeAreaInsets();
+  const barHeight = useIsShortWindow() ? SHORT_TAB_BAR_HEIGHT : TAB_BAR_HEIGHT;
   return (
     <Tabs.Navigator
       screenOptions={{
@@ -31,7 +34,7 @@ export function TabNavigator() {
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarAllowFontScaling: false,
         tabBarLabelStyle: { fontSize: fontSizes.xs, lineHeight: 14, fontWeight: '600' },
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+        tabBarStyle: { height: barHeight + insets.bottom },
       }}
     >
       <Tabs.Screen

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { Button } from '../components/common/Button';
+import { IconButton } from '../components/common/IconButton';
 import { Screen } from '../components/common/Screen';
 import { StateView } from '../components/common/StateView';
 import { TabHeader } from '../components/common/TabHeader';
@@ -11,9 +12,11 @@ import { HostList } from '../components/hosts/HostList';
 import { HostMenuSheet } from '../components/hosts/HostMenuSheet';
 import { WatchedAgents } from '../components/hosts/WatchedAgents';
 import { showStorageError } from '../components/storage/showStorageError';
+import { useBlockedPanes } from '../hooks/useBlockedPanes';
 import { useConfirm } from '../hooks/useConfirm';
 import { useDependencies } from '../hooks/useDependencies';
 import { useStores } from '../hooks/useStores';
+import { useWatchedHostIds } from '../hooks/useWatchedHostIds';
 import { useWidthClass } from '../hooks/useWidthClass';
 import { getDefaultDetail } from '../navigation/getDefaultDetail';
 import type { Host } from '../types/host';
@@ -25,6 +28,7 @@ export function HostsScreen() {
   const { hostStore } = useStores();
   const confirm = useConfirm();
   const hosts = useStore(hostStore, (state) => state.hosts);
+  const hasBlockedPanes = useBlockedPanes(useWatchedHostIds()).length > 0;
   const columnCount = useWidthClass() === 'expanded' ? 2 : 1;
   const [menuHostId, setMenuHostId] = useState<string>();
   const menuHost = hosts.find((host) => host.id === menuHostId);
@@ -72,7 +76,12 @@ export function HostsScreen() {
 
   return (
     <Screen>
-      <TabHeader title="Hosts" />
+      <TabHeader title="Hosts">
+        {/* A floating button would cover the chips of the cards that scroll under it. */}
+        {hasBlockedPanes && (
+          <IconButton isFilled icon="plus" accessibilityLabel="Add host" onPress={openEditor} />
+        )}
+      </TabHeader>
       <HostList
         key={columnCount}
         hosts={hosts}
@@ -83,7 +92,7 @@ export function HostsScreen() {
         onEdit={openEditor}
         onDelete={deleteHost}
       />
-      <AddHostButton onPress={openEditor} />
+      {!hasBlockedPanes && <AddHostButton onPress={openEditor} />}
       {menuHost && (
         <HostMenuSheet
           host={menuHost}

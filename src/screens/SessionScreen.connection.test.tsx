@@ -145,6 +145,13 @@ test('a multiplexer with nothing running offers to start a session', async () =>
   expect(screen.getByRole('button', { name: /^Esc/ })).toBeOnTheScreen();
 });
 
+test('a multiplexer that did not answer is not described as empty', async () => {
+  await openSession({}, ({ multiplexers }) => (multiplexers.tmux.problem = 'commandFailed'));
+
+  expect(screen.getByText('tmux did not answer')).toBeOnTheScreen();
+  expect(screen.queryByText('Nothing running')).not.toBeOnTheScreen();
+});
+
 test('leaving the session closes the connection', async () => {
   const { sshHost } = await openSession({});
 

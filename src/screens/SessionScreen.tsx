@@ -26,8 +26,11 @@ export function SessionScreen(props: StackScreenProps<'Session'>) {
   const session = useHostSession(hostId);
   const failure = useSessionState(hostId, (state) => state.failure);
   const untrustedHostKey = useSessionState(hostId, (state) => state.untrustedHostKey);
+  const hasTree = useSessionState(hostId, (state) => !state.failure && !!state.sections?.length);
   const isFocused = useIsFocused();
   const { isSplit, sidebarWidth } = useSessionLayout(detail?.view === 'terminal');
+  // Until there is a pane to pick, the connection's state takes the whole width.
+  const hasSidebar = isSplit && (hasTree || detail !== undefined);
   const actions = useSessionNavigation(props, { isSplit });
 
   useEffect(() => sessionManager.openSession(hostId), [sessionManager, hostId]);
@@ -78,7 +81,7 @@ export function SessionScreen(props: StackScreenProps<'Session'>) {
     <Screen>
       <View style={styles.columns}>
         {(isSplit || !detail) && (
-          <View style={isSplit ? [styles.sidebar, { width: sidebarWidth }] : styles.column}>
+          <View style={hasSidebar ? [styles.sidebar, { width: sidebarWidth }] : styles.column}>
             <SessionOverview
               host={host}
               selectedPaneKey={detail?.paneKey}
@@ -90,7 +93,7 @@ export function SessionScreen(props: StackScreenProps<'Session'>) {
           </View>
         )}
         {detail && <View style={styles.column}>{renderDetail(detail)}</View>}
-        {isSplit && !detail && (
+        {hasSidebar && !detail && (
           <View style={styles.column}>
             <StateView
               icon="message-square"

@@ -19,7 +19,9 @@ export function ChatBanner({ icon, text, action }: ChatBannerProps) {
       <Text variant="caption" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE} style={styles.text}>
         {text}
       </Text>
-      {action && <Button variant="plain" {...action} />}
+      {action && (
+        <Button variant="plain" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE} {...action} />
+      )}
     </View>
   );
 }

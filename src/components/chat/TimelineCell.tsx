@@ -5,10 +5,11 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '../../theme';
 import type { AgentStatus } from '../../types/agent';
 import { Card } from '../common/Card';
+import { replaceAgentSymbols } from '../common/replaceAgentSymbols';
+import { StatusLabel } from '../common/StatusLabel';
 import { Text } from '../common/Text';
 import { MessageView } from './messages/MessageView';
 import { type OutgoingActions, OutgoingBubble } from './messages/OutgoingBubble';
-import { StatusLabel } from './messages/StatusLabel';
 import { UserBubble } from './messages/UserBubble';
 import { WorkingIndicator } from './messages/WorkingIndicator';
 import type { TimelineRow } from './timelineRows';
@@ -46,7 +47,7 @@ function RowContent({ row, agentStatus, isExpanded, onToggleRow, ...actions }: T
         <Card isPadded={false}>
           <ScrollView horizontal contentContainerStyle={styles.capture}>
             <Text selectable variant="codeCaption" color={colors.text}>
-              {row.text || 'The pane is blank.'}
+              {replaceAgentSymbols(row.text) || 'The pane is blank.'}
             </Text>
           </ScrollView>
         </Card>

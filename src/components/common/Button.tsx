@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { colors, radii, sizes, spacing } from '../../theme';
+import { colors, MAX_FONT_SCALE, radii, sizes, spacing } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -24,6 +24,7 @@ interface ButtonProps {
   /** Shows a spinner in place of the icon and ignores presses. */
   isBusy?: boolean;
   accessibilityLabel?: string;
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -36,6 +37,7 @@ export function Button({
   isDisabled = false,
   isBusy = false,
   accessibilityLabel = label,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
   style,
 }: ButtonProps) {
   const { backgroundColor, color } = VARIANTS[variant];
@@ -49,7 +51,12 @@ export function Button({
     >
       {isBusy && <ActivityIndicator size="small" color={color} />}
       {!isBusy && icon && <Icon name={icon} size={17} color={iconColor ?? color} />}
-      <Text variant="strong" color={color} style={styles.label}>
+      <Text
+        variant="strong"
+        color={color}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

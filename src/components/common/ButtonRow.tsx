@@ -1,11 +1,12 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { MAX_CHROME_FONT_SCALE, spacing } from '../../theme';
+import { useIsFontLarge } from '../../hooks/useIsFontLarge';
+import { spacing } from '../../theme';
 
 /** Gives its buttons equal widths, or stacks them when the system font is very large. */
 export function ButtonRow({ children }: { children: ReactNode }) {
-  const isStacked = useWindowDimensions().fontScale > MAX_CHROME_FONT_SCALE;
+  const isStacked = useIsFontLarge();
   return (
     <View style={isStacked ? styles.column : styles.row}>
       {Children.map(

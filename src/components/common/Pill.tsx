@@ -14,20 +14,23 @@ const PULSE_ANIMATION = {
 interface PillProps {
   label: string;
   color: string;
+  hasDot?: boolean;
   isPulsing?: boolean;
 }
 
-export function Pill({ label, color, isPulsing = false }: PillProps) {
+export function Pill({ label, color, hasDot = true, isPulsing = false }: PillProps) {
   const isMotionReduced = useReducedMotion();
   return (
     <View style={[styles.pill, { borderColor: applyOpacity(color, 0.45) }]}>
-      <Animated.View
-        style={[
-          styles.dot,
-          { backgroundColor: color },
-          isPulsing && !isMotionReduced && PULSE_ANIMATION,
-        ]}
-      />
+      {hasDot && (
+        <Animated.View
+          style={[
+            styles.dot,
+            { backgroundColor: color },
+            isPulsing && !isMotionReduced && PULSE_ANIMATION,
+          ]}
+        />
+      )}
       <Text
         variant="codeCaption"
         color={color}

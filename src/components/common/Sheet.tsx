@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.card,
-    boxShadow: `0 0 0 1px ${colors.border}`,
+    boxShadow: `0 0 0 1px ${colors.border}, 0 0 24px ${colors.scrim}`,
   },
   handleArea: { alignItems: 'center', paddingVertical: 10 },
   handle: {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { colors, spacing } from '../../theme';
 import type { IconName } from './Icon';
 import { RingedIcon } from './RingedIcon';
@@ -22,14 +23,13 @@ interface StateViewProps {
 
 /** An empty, loading or error state that fills its parent and scrolls if it does not fit. */
 export function StateView({ icon, isError, title, message, details, children }: StateViewProps) {
+  const isShortWindow = useIsShortWindow();
   return (
     <ScrollView contentContainerStyle={styles.container} keyboardShouldPersistTaps="handled">
       <View style={styles.content}>
-        {icon ? (
-          <RingedIcon icon={icon} isError={isError} />
-        ) : (
-          <ActivityIndicator size="large" color={colors.blueText} />
-        )}
+        {!icon && <ActivityIndicator size="large" color={colors.blueText} />}
+        {/* In a short window the icon would push the buttons out of view. */}
+        {icon && !isShortWindow && <RingedIcon icon={icon} isError={isError} />}
         <View style={styles.texts} aria-live="polite">
           <Text variant={icon ? 'title' : 'heading'} role="heading" style={styles.centered}>
             {title}

@@ -1,21 +1,33 @@
-import { StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { MAX_CHROME_FONT_SCALE, spacing } from '../../theme';
 import { Text } from './Text';
 
-export function TabHeader({ title }: { title: string }) {
+interface TabHeaderProps {
+  title: string;
+  /** An action, at the trailing edge. */
+  children?: ReactNode;
+}
+
+export function TabHeader({ title, children }: TabHeaderProps) {
   return (
-    <Text
-      variant="display"
-      role="heading"
-      maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-      style={styles.title}
-    >
-      {title}
-    </Text>
+    <View style={styles.header}>
+      <Text variant="display" role="heading" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
+        {title}
+      </Text>
+      {children}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  title: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.md },
+  header: {
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+  },
 });

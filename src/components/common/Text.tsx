@@ -1,6 +1,6 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
-import { colors, fonts, fontSizes } from '../../theme';
+import { colors, fonts, fontSizes, MAX_FONT_SCALE } from '../../theme';
 
 export type TextVariant = keyof typeof variants;
 
@@ -10,7 +10,13 @@ interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', color, style, ...props }: TextProps) {
-  return <NativeText {...props} style={[variants[variant], color ? { color } : null, style]} />;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...props}
+      style={[variants[variant], color ? { color } : null, style]}
+    />
+  );
 }
 
 const variants = StyleSheet.create({

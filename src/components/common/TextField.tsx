@@ -8,7 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { colors, fonts, fontSizes, radii, sizes, spacing } from '../../theme';
+import { colors, fonts, fontSizes, MAX_FONT_SCALE, radii, sizes, spacing } from '../../theme';
 import { FieldError } from './FieldError';
 import { Text } from './Text';
 
@@ -45,6 +45,7 @@ export function TextField({
         autoCorrect={false}
         spellCheck={false}
         keyboardAppearance="dark"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textSecondary}
         selectionColor={colors.blue}
         {...props}

@@ -6,7 +6,15 @@ import { usePane } from '../../hooks/usePane';
 import { useStores } from '../../hooks/useStores';
 import { isReplyTooLong } from '../../services/replies/replyText';
 import { selectDraft } from '../../store/draftStore';
-import { colors, fontSizes, radii, sizes, spacing } from '../../theme';
+import {
+  colors,
+  fontSizes,
+  MAX_CHROME_FONT_SCALE,
+  MAX_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+} from '../../theme';
 import type { PaneKey } from '../../types/pane';
 import type { ImageAttachment } from '../../types/reply';
 import { Text } from '../common/Text';
@@ -60,9 +68,15 @@ export function Composer({ hostId, paneKey, onSend }: ComposerProps) {
         />
       )}
       {sendNote !== undefined && !isEmpty && (
-        <Text variant="caption" color={colors.amber} aria-live="polite" style={styles.note}>
-          {sendNote}
-        </Text>
+        <View aria-live="polite" style={styles.note}>
+          <Text
+            variant="caption"
+            color={colors.amber}
+            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+          >
+            {sendNote}
+          </Text>
+        </View>
       )}
       <View style={isShortWindow && styles.row}>
         <TextInput
@@ -74,6 +88,7 @@ export function Composer({ hostId, paneKey, onSend }: ComposerProps) {
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.blue}
           keyboardAppearance="dark"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           disableFullscreenUI
           style={[styles.input, isShortWindow && styles.inputInRow, { maxHeight }]}
         />
@@ -109,7 +124,7 @@ const styles = StyleSheet.create({
   },
   row: { flexDirection: 'row', alignItems: 'flex-end' },
   inputInRow: { flex: 1 },
-  note: { paddingHorizontal: spacing.lg, paddingTop: 10, marginBottom: -6 },
+  note: { paddingHorizontal: spacing.lg, paddingTop: 10 },
   toolbar: {
     flexDirection: 'row',
     alignItems: 'center',

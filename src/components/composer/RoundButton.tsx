@@ -1,25 +1,25 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, sizes } from '../../theme';
-import { Icon, type IconName } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 
 const DIAMETER = 34;
 
 interface RoundButtonProps {
-  icon: IconName;
   accessibilityLabel: string;
   isPrimary?: boolean;
   isDisabled: boolean;
   onPress(): void;
+  children: ReactNode;
 }
 
 export function RoundButton({
-  icon,
   accessibilityLabel,
   isPrimary = false,
   isDisabled,
   onPress,
+  children,
 }: RoundButtonProps) {
   return (
     <Touchable
@@ -28,9 +28,7 @@ export function RoundButton({
       onPress={() => onPress()}
       style={styles.target}
     >
-      <View style={[styles.circle, isPrimary && !isDisabled && styles.primary]}>
-        <Icon name={icon} size={isPrimary ? 19 : 14} color={colors.textOnFill} />
-      </View>
+      <View style={[styles.circle, isPrimary && !isDisabled && styles.primary]}>{children}</View>
     </Touchable>
   );
 }

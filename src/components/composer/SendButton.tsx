@@ -1,6 +1,8 @@
 import { useIsReplyEnabled } from '../../hooks/useIsReplyEnabled';
 import { useIsSettled } from '../../hooks/useIsSettled';
+import { colors } from '../../theme';
 import type { Pane } from '../../types/pane';
+import { Icon } from '../common/Icon';
 import { RoundButton } from './RoundButton';
 
 interface SendButtonProps {
@@ -16,10 +18,11 @@ export function SendButton({ pane, isDisabled, onPress }: SendButtonProps) {
   return (
     <RoundButton
       isPrimary
-      icon="arrow-up"
       accessibilityLabel="Send"
       isDisabled={isDisabled || !isReplyEnabled || !isPromptSettled}
       onPress={onPress}
-    />
+    >
+      <Icon name="arrow-up" size={19} color={colors.textOnFill} />
+    </RoundButton>
   );
 }

@@ -1,6 +1,7 @@
 import { useFormState } from 'react-hook-form';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsFontLarge } from '../../hooks/useIsFontLarge';
 import { isPastedEdit } from '../../services/hosts/isPastedEdit';
 import { spacing } from '../../theme';
 import { FieldError } from '../common/FieldError';
@@ -8,13 +9,14 @@ import { Text } from '../common/Text';
 import { FormTextField } from '../forms/FormTextField';
 import { splitHostnameField, type HostForm } from './useHostForm';
 
+/** Fits five digits at the largest font scale that keeps the fields in one row. */
 const PORT_FIELD_WIDTH = 92;
 
 /** Hostname and port share a row, so their errors appear under it at full width. */
 export function AddressFields({ form }: { form: HostForm }) {
   const { control } = form;
   const { errors, isSubmitted, defaultValues } = useFormState({ control });
-  const { fontScale } = useWindowDimensions();
+  const isStacked = useIsFontLarge();
   const errorMessages = [errors.hostname, errors.port].flatMap((error) => error?.message ?? []);
 
   // Typed text is split only when the field loses focus, because `dev@box:2` is still incomplete.
@@ -29,7 +31,7 @@ export function AddressFields({ form }: { form: HostForm }) {
 
   return (
     <View style={styles.container}>
-      <View style={styles.row}>
+      <View style={isStacked ? styles.container : styles.row}>
         <FormTextField
           control={control}
           name="hostname"
@@ -44,7 +46,7 @@ export function AddressFields({ form }: { form: HostForm }) {
           onBlur={() => splitHostnameField(form)}
           // Port is skipped: it rarely changes, and the iOS number pad has no Next key.
           onSubmitEditing={() => form.setFocus('username')}
-          containerStyle={styles.hostname}
+          containerStyle={!isStacked && styles.hostname}
         />
         <FormTextField
           control={control}
@@ -58,7 +60,7 @@ export function AddressFields({ form }: { form: HostForm }) {
           isInvalid={errors.port !== undefined}
           onBlur={() => void form.trigger('port')}
           onSubmitEditing={() => form.setFocus('username')}
-          containerStyle={{ width: PORT_FIELD_WIDTH * Math.max(fontScale, 1) }}
+          containerStyle={!isStacked && styles.port}
         />
       </View>
       {errorMessages.map((message) => (
@@ -75,4 +77,5 @@ const styles = StyleSheet.create({
   container: { gap: 6 },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   hostname: { flex: 1 },
+  port: { width: PORT_FIELD_WIDTH },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsFontLarge } from '../../hooks/useIsFontLarge';
 import { formatHostAddress } from '../../services/hosts/formatHostAddress';
 import { colors, spacing } from '../../theme';
 import type { Host } from '../../types/host';
@@ -36,6 +37,7 @@ export function HostCard({
   onDelete,
 }: HostCardProps) {
   const { connState, summary, alert } = useHostStatus(host);
+  const isFontLarge = useIsFontLarge();
   const isConnected = connState === 'connected';
   const showsConnState = !alert && !isConnected && connState !== 'closed';
   const address = formatHostAddress(host);
@@ -56,8 +58,12 @@ export function HostCard({
       <Card style={[styles.card, isConnected && styles.connectedCard]}>
         <HostAvatar name={host.name} colorIndex={colorIndex} />
         <View style={styles.texts}>
-          <View style={styles.titleRow}>
-            <Text variant="heading" numberOfLines={1} style={styles.name}>
+          <View style={isFontLarge ? styles.titleColumn : styles.titleRow}>
+            <Text
+              variant="heading"
+              numberOfLines={isFontLarge ? 2 : 1}
+              style={!isFontLarge && styles.name}
+            >
               {host.name}
             </Text>
             {alert && <Pill {...alert} />}
@@ -98,6 +104,7 @@ const styles = StyleSheet.create({
   connectedCard: { borderLeftColor: colors.green },
   texts: { flex: 1, gap: 3 },
   titleRow: { minHeight: 24, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  titleColumn: { alignItems: 'flex-start', gap: spacing.xs },
   name: { flex: 1 },
   detailRow: {
     flexDirection: 'row',

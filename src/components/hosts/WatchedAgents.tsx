@@ -1,18 +1,12 @@
-import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
-
 import { useBlockedPanes } from '../../hooks/useBlockedPanes';
-import { useStores } from '../../hooks/useStores';
+import { useWatchedHostIds } from '../../hooks/useWatchedHostIds';
 import type { Pane } from '../../types/pane';
 import { SectionTitle } from '../common/SectionTitle';
 import { BlockedAgentList } from '../session/BlockedAgentList';
 
 /** The blocked agents of every watched host, then the title of the host list that follows. */
 export function WatchedAgents({ onOpenPane }: { onOpenPane(pane: Pane): void }) {
-  const watchedHostIds = useStore(
-    useStores().hostStore,
-    useShallow((state) => state.hosts.filter((host) => host.isWatched).map((host) => host.id)),
-  );
+  const watchedHostIds = useWatchedHostIds();
   const hasBlockedPanes = useBlockedPanes(watchedHostIds).length > 0;
   return (
     <>

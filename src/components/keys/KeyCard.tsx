@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsFontLarge } from '../../hooks/useIsFontLarge';
 import { colors, spacing } from '../../theme';
 import type { SshKey } from '../../types/host';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
+import { CodeBlock } from '../common/CodeBlock';
 import { IconButton } from '../common/IconButton';
 import { IconTile } from '../common/IconTile';
 import { Tag } from '../common/Tag';
@@ -20,11 +22,12 @@ interface KeyCardProps {
 
 export function KeyCard({ sshKey, hostNames, onDelete }: KeyCardProps) {
   const copyPublicKey = useCopyPublicKey();
+  const isFontLarge = useIsFontLarge();
   return (
     <Card>
-      <View style={styles.header}>
-        <IconTile icon="key" />
-        <View style={styles.fill}>
+      <View style={isFontLarge ? styles.stackedHeader : styles.header}>
+        {!isFontLarge && <IconTile icon="key" />}
+        <View style={!isFontLarge && styles.fill}>
           <Text variant="heading">{sshKey.name}</Text>
           <Text variant="caption" numberOfLines={2}>
             {hostNames.length > 0 ? `Used by ${hostNames.join(', ')}` : 'Not used by any host'}
@@ -32,9 +35,7 @@ export function KeyCard({ sshKey, hostNames, onDelete }: KeyCardProps) {
         </View>
         <Tag label="Ed25519" />
       </View>
-      <Text variant="codeCaption" selectable>
-        {sshKey.fingerprint}
-      </Text>
+      <CodeBlock text={sshKey.fingerprint} />
       <MissingPrivateKeyError keyId={sshKey.id} />
       <View style={styles.actions}>
         <Button
@@ -60,6 +61,7 @@ export function KeyCard({ sshKey, hostNames, onDelete }: KeyCardProps) {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stackedHeader: { alignItems: 'flex-start', gap: spacing.xs },
   fill: { flex: 1 },
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -1,4 +1,5 @@
 import type { PromptContent } from '../../types/agent';
+import { replaceAgentSymbols } from '../common/replaceAgentSymbols';
 
 const MAX_LINE_COUNT = 4;
 const MAX_CHARACTER_COUNT = 160;
@@ -9,9 +10,8 @@ export function excerptDetail({ detail = '', isDetailTruncated, subject }: Promp
   isComplete: boolean;
 } {
   // These details are short by construction, and there is no approval to hold back.
-  if (subject === 'unrecognized' || subject === 'review') {
-    return { excerpt: detail, isComplete: true };
-  }
+  if (subject === 'review') return { excerpt: detail, isComplete: true };
+  if (subject === 'unrecognized') return { excerpt: replaceAgentSymbols(detail), isComplete: true };
   const excerpt = detail.slice(0, MAX_CHARACTER_COUNT).split('\n', MAX_LINE_COUNT).join('\n');
   if (excerpt !== detail) return { excerpt: `${excerpt}…`, isComplete: false };
   return { excerpt, isComplete: !isDetailTruncated };

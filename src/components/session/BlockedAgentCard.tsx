@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useNow } from '../../hooks/useNow';
-import { applyOpacity, colors, spacing } from '../../theme';
+import { applyOpacity, colors, MAX_CHROME_FONT_SCALE, spacing } from '../../theme';
 import type { BlockedPane, Pane } from '../../types/pane';
 import { Card } from '../common/Card';
 import { Text } from '../common/Text';
@@ -51,12 +51,16 @@ export const BlockedAgentCard = memo(function BlockedAgentCard({
                 {hostName}
               </Text>
             )}
-            <Text variant="strong" numberOfLines={2}>
-              {pane.locationLabel}
-            </Text>
+            <View style={styles.titleLine}>
+              <Text variant="strong" numberOfLines={2} style={styles.titles}>
+                {pane.locationLabel}
+              </Text>
+              <Text variant="caption" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
+                {age}
+              </Text>
+            </View>
             <Text variant="caption">{request}</Text>
           </View>
-          <Text variant="caption">{age}</Text>
         </View>
         <PromptSummary prompt={prompt} />
       </Touchable>
@@ -71,8 +75,9 @@ export const BlockedAgentCard = memo(function BlockedAgentCard({
 });
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, borderColor: applyOpacity(colors.amber, 0.4) },
+  card: { flexGrow: 1, gap: spacing.sm, borderColor: applyOpacity(colors.amber, 0.4) },
   summary: { gap: 10 },
   header: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   titles: { flex: 1 },
+  titleLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
 });

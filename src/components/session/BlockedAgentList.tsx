@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
@@ -31,7 +31,7 @@ export function BlockedAgentList({ hostIds, spansHosts, onOpenPane }: BlockedAge
       <SectionTitle title="Needs you" color={colors.amber} count={panes.length} />
       <Columns rowGap={spacing.sm} isSingle={!spansHosts}>
         {panes.map((pane, index) => (
-          <Animated.View key={pane.key} entering={ENTERING_ANIMATION}>
+          <Animated.View key={pane.key} entering={ENTERING_ANIMATION} style={styles.cell}>
             <BlockedAgentCard
               pane={pane}
               hostName={spansHosts ? hosts.find(({ id }) => id === pane.hostId)?.name : undefined}
@@ -44,3 +44,7 @@ export function BlockedAgentList({ hostIds, spansHosts, onOpenPane }: BlockedAge
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  cell: { flexGrow: 1 },
+});

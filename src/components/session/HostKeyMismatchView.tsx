@@ -38,13 +38,13 @@ export function HostKeyMismatchView({ hostname, failure, onDisconnect }: HostKey
               Offered now
             </Text>
             <CodeBlock text={offeredHostKey.fingerprintSha256} />
+            <Text variant="caption">
+              If you know why it changed, edit the host and forget its key.
+            </Text>
           </Card>
         }
       />
       <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.lg }]}>
-        <Text variant="caption" style={styles.hint}>
-          If you know why it changed, edit the host and forget its key.
-        </Text>
         <Button variant="destructive" label="Disconnect" onPress={onDisconnect} />
       </View>
     </>
@@ -57,8 +57,6 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: sizes.maxFormWidth,
     alignSelf: 'center',
-    gap: spacing.md,
     padding: spacing.lg,
   },
-  hint: { textAlign: 'center' },
 });

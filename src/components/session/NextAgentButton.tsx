@@ -30,7 +30,7 @@ export function NextAgentButton({ hostId, paneKey, onOpenPane }: NextAgentButton
       onPress={() => onOpenPane(nextPane)}
       style={styles.button}
     >
-      <Pill label={`Next ${otherCount}`} color={colors.amber} />
+      <Pill label={`Next ${otherCount}`} color={colors.amber} hasDot={false} />
     </Touchable>
   );
 }

@@ -1,18 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
-import { applyOpacity, colors, MAX_CHROME_FONT_SCALE, spacing } from '../../theme';
+import { useIsFontLarge } from '../../hooks/useIsFontLarge';
+import { applyOpacity, colors, spacing } from '../../theme';
 import type { Pane } from '../../types/pane';
-import { Icon, type IconName } from '../common/Icon';
+import { Icon } from '../common/Icon';
+import { StatusLabel, type StatusLabelProps } from '../common/StatusLabel';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { getProgramName } from './agentAppearance';
 import { AgentIcon } from './AgentIcon';
-
-interface StatusBadge {
-  label: string;
-  icon: IconName;
-  color: string;
-}
 
 const STATUS_BADGES = {
   blocked: { label: 'Needs you', icon: 'bell', color: colors.amber },
@@ -21,7 +17,7 @@ const STATUS_BADGES = {
   exited: { label: 'Exited', icon: 'power', color: colors.textSecondary },
   done: { label: 'Done', icon: 'check-circle', color: colors.green },
   attached: { label: 'Attached', icon: 'link-2', color: colors.blueText },
-} satisfies Record<string, StatusBadge>;
+} satisfies Record<string, StatusLabelProps>;
 
 interface PaneRowProps {
   pane: Pane;
@@ -35,6 +31,8 @@ interface PaneRowProps {
 export function PaneRow({ pane, onPress, isSelected = false, isAttached = false }: PaneRowProps) {
   const badge = isAttached ? STATUS_BADGES.attached : getStatusBadge(pane);
   const programName = getProgramName(pane);
+  const isFontLarge = useIsFontLarge();
+  const badgeView = badge && <StatusLabel {...badge} />;
   return (
     <Touchable
       accessibilityLabel={[pane.title, programName, badge?.label].filter(Boolean).join(', ')}
@@ -45,32 +43,22 @@ export function PaneRow({ pane, onPress, isSelected = false, isAttached = false 
       <AgentIcon agent={pane.agent} />
       <View style={styles.texts}>
         <View style={styles.titleLine}>
-          <Text variant="strong" numberOfLines={1} style={styles.title}>
+          <Text variant="strong" numberOfLines={isFontLarge ? 2 : 1} style={styles.title}>
             {pane.title}
           </Text>
-          {badge && (
-            <View style={styles.badge}>
-              <Icon name={badge.icon} size={13} color={badge.color} />
-              <Text
-                variant="label"
-                color={badge.color}
-                maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-              >
-                {badge.label}
-              </Text>
-            </View>
-          )}
+          {!isFontLarge && badgeView}
+          <Icon name="chevron-right" size={16} color={colors.iconMuted} />
         </View>
         <Text variant="codeCaption" numberOfLines={1}>
           {[programName, pane.directory].filter(Boolean).join(' · ')}
         </Text>
+        {isFontLarge && badgeView}
       </View>
-      <Icon name="chevron-right" size={16} color={colors.iconMuted} />
     </Touchable>
   );
 }
 
-function getStatusBadge(pane: Pane): StatusBadge | undefined {
+function getStatusBadge(pane: Pane): StatusLabelProps | undefined {
   if (pane.agent === 'none') return undefined;
   return STATUS_BADGES[pane.hasUnseenCompletion ? 'done' : pane.agentStatus];
 }
@@ -87,7 +75,6 @@ const styles = StyleSheet.create({
   },
   selected: { backgroundColor: applyOpacity(colors.blue, 0.12) },
   texts: { flex: 1, gap: 1 },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flex: 1 },
-  badge: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

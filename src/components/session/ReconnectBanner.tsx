@@ -2,7 +2,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useHostSession } from '../../hooks/useHostSession';
 import { useSessionState } from '../../hooks/useSessionState';
-import { applyOpacity, colors, spacing } from '../../theme';
+import { applyOpacity, colors, MAX_CHROME_FONT_SCALE, spacing } from '../../theme';
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
@@ -19,17 +19,32 @@ export function ReconnectBanner({ hostId }: { hostId: string }) {
     return (
       <View aria-live="polite" style={[styles.banner, styles.failed]}>
         <Icon name="alert-circle" size={15} color={colors.redText} />
-        <Text variant="label" color={colors.redText} style={styles.text}>
+        <Text
+          variant="label"
+          color={colors.redText}
+          maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+          style={styles.text}
+        >
           {describeFailure(failure).title}
         </Text>
-        <Button variant="plain" label="Try again" onPress={() => connection.connect()} />
+        <Button
+          variant="plain"
+          maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+          label="Try again"
+          onPress={() => connection.connect()}
+        />
       </View>
     );
   }
   return (
     <View aria-live="polite" style={styles.banner}>
       <ActivityIndicator size="small" color={colors.cyan} style={styles.spinner} />
-      <Text variant="label" color={colors.cyan} style={styles.text}>
+      <Text
+        variant="label"
+        color={colors.cyan}
+        maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+        style={styles.text}
+      >
         Reconnecting… This may be out of date.
       </Text>
     </View>

@@ -1,9 +1,8 @@
 import { useMemo, useState } from 'react';
-import { ActivityIndicator, FlatList, RefreshControl, StyleSheet } from 'react-native';
+import { FlatList, RefreshControl, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useHostSession } from '../../hooks/useHostSession';
-import { useSessionState } from '../../hooks/useSessionState';
 import { colors, spacing } from '../../theme';
 import type { Pane, PaneKey } from '../../types/pane';
 import type { MultiplexerSection } from '../../types/session';
@@ -14,7 +13,7 @@ import { BlockedAgentList } from './BlockedAgentList';
 import { buildTreeRows, type TreeRow } from './buildTreeRows';
 import { describeProblem } from './describeProblem';
 import { EmptySection } from './EmptySection';
-import { GroupRow, SubgroupRow, TreePaneRow } from './TreeGroupRows';
+import { GroupRow, LoadingRow, SubgroupRow, TreePaneRow } from './TreeGroupRows';
 import { TreeNotice } from './TreeNotice';
 
 const INITIAL_ROW_COUNT = 30;
@@ -35,7 +34,6 @@ interface SessionTreeProps extends SessionTreeActions {
 export function SessionTree(props: SessionTreeProps) {
   const { hostId, sections, selectedPaneKey, onOpenPane, onOpenTerminal } = props;
   const session = useHostSession(hostId);
-  const isStale = useSessionState(hostId, (state) => state.isStale);
   const insets = useSafeAreaInsets();
   const [collapsedKeys, setCollapsedKeys] = useState<string[]>([]);
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -58,7 +56,7 @@ export function SessionTree(props: SessionTreeProps) {
       case 'section':
         return <SectionTitle title={row.kind} />;
       case 'loading':
-        return <ActivityIndicator aria-label="Loading panes" color={colors.blueText} />;
+        return <LoadingRow />;
       case 'problem': {
         const isError = row.problem.code !== 'notRunning';
         const icon = isError ? 'alert-triangle' : 'power';
@@ -91,7 +89,6 @@ export function SessionTree(props: SessionTreeProps) {
       data={rows}
       renderItem={({ item }) => renderRow(item)}
       initialNumToRender={INITIAL_ROW_COUNT}
-      style={isStale && styles.stale}
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
       ListHeaderComponent={<BlockedAgentList hostIds={[hostId]} onOpenPane={onOpenPane} />}
       ListEmptyComponent={
@@ -118,5 +115,4 @@ export function SessionTree(props: SessionTreeProps) {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: spacing.lg },
-  stale: { opacity: 0.8 },
 });

@@ -1,8 +1,8 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { usePane } from '../../hooks/usePane';
-import { applyOpacity, colors, radii, sizes, spacing } from '../../theme';
+import { applyOpacity, colors, MAX_CHROME_FONT_SCALE, radii, sizes, spacing } from '../../theme';
 import type { Pane, PaneKey } from '../../types/pane';
 import { Divider } from '../common/Divider';
 import { Icon } from '../common/Icon';
@@ -33,8 +33,19 @@ export function GroupRow({ name, paneCount, isCollapsed, onToggle }: GroupRowPro
         <Text variant="strong" numberOfLines={1} style={styles.groupName}>
           {name}
         </Text>
-        <Text variant="caption">{countText}</Text>
+        <Text variant="caption" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
+          {countText}
+        </Text>
       </Touchable>
+    </View>
+  );
+}
+
+export function LoadingRow() {
+  return (
+    <View style={[styles.segment, styles.top, styles.bottom, styles.group]}>
+      <ActivityIndicator color={colors.blueText} aria-hidden />
+      <Text variant="secondary">Loading panes</Text>
     </View>
   );
 }

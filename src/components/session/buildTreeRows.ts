@@ -25,16 +25,17 @@ function buildNoticeRows(section: MultiplexerSection): TreeRow[] {
   const { kind, isLoaded, containers, problems, canCreateSession } = section;
   if (!isLoaded) return [{ key: `${kind}/loading`, type: 'loading' }];
 
-  const isEmpty = containers.length === 0 && canCreateSession;
-  const rows = problems
-    .filter(({ code }) => !(isEmpty && code === 'notRunning'))
-    .map((problem, index): TreeRow => ({
-      key: `${kind}/problem/${index}`,
-      type: 'problem',
-      kind,
-      problem,
-    }));
-  return isEmpty ? [...rows, { key: `${kind}/empty`, type: 'empty', kind }] : rows;
+  // After any other problem, a tree without containers may not be empty.
+  const hasNoServerError = problems.every(({ code }) => code === 'notRunning');
+  if (containers.length === 0 && canCreateSession && hasNoServerError) {
+    return [{ key: `${kind}/empty`, type: 'empty', kind }];
+  }
+  return problems.map((problem, index) => ({
+    key: `${kind}/problem/${index}`,
+    type: 'problem',
+    kind,
+    problem,
+  }));
 }
 
 function buildGroupRows(section: MultiplexerSection, collapsedKeys: string[]): TreeRow[] {

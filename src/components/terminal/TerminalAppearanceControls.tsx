@@ -41,9 +41,12 @@ export function TerminalAppearanceControls() {
           isDisabled={fontSize <= MIN_FONT_SIZE}
           onPress={() => applyChanges({ fontSize: fontSize - 1 })}
         />
-        <Text aria-live="polite" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE} style={styles.value}>
-          {`${fontSize} pt`}
-        </Text>
+        <View aria-live="polite">
+          <Text
+            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+            style={styles.value}
+          >{`${fontSize} pt`}</Text>
+        </View>
         <IconButton
           icon="plus"
           size={18}

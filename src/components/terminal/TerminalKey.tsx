@@ -37,7 +37,7 @@ export function TerminalKey({ legend, isArmed, ...props }: TerminalKeyProps) {
 
 const styles = StyleSheet.create({
   target: { flex: 1, height: sizes.touchTarget, paddingHorizontal: 1.5, paddingVertical: 3 },
-  wideTarget: { flex: 1.3 },
+  wideTarget: { flex: 1.45 },
   key: {
     flex: 1,
     alignItems: 'center',

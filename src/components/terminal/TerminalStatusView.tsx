@@ -67,7 +67,7 @@ export function TerminalStatusView({
   if (status === 'connecting') {
     return (
       <View style={styles.cover}>
-        <HostLoadingView hostId={hostId} title="Opening the terminal…" />
+        <HostLoadingView hostId={hostId} title="Opening the terminal" />
       </View>
     );
   }

@@ -99,6 +99,6 @@ const styles = StyleSheet.create({
   nestedBlocks: { flexGrow: 1, flexShrink: 1, gap: spacing.xs },
   quote: { paddingLeft: spacing.md, borderLeftWidth: 3, borderLeftColor: colors.borderStrong },
   listItem: { flexDirection: 'row', gap: spacing.sm },
-  marker: { flexShrink: 0, fontVariant: ['tabular-nums'] },
+  marker: { flexShrink: 0, fontWeight: '600', fontVariant: ['tabular-nums'] },
   taskMarker: { paddingTop: 3 },
 });

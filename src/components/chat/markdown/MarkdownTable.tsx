@@ -1,21 +1,32 @@
-import type { Tokens } from 'marked';
+import type { Token, Tokens } from 'marked';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { colors, fontSizes, radii, spacing } from '../../../theme';
+import { colors, fontSizes, MAX_FONT_SCALE, radii, spacing } from '../../../theme';
 import { Text } from '../../common/Text';
+import { narrowTokens } from './lexMarkdown';
 import { MarkdownInline } from './MarkdownInline';
 
 const CHARACTER_WIDTH = 8;
 const MIN_COLUMN_LENGTH = 3;
 const MAX_COLUMN_LENGTH = 26;
 
+/** Leaves out markup, such as the address of a link. */
+function getVisibleLength(tokens: Token[]): number {
+  return narrowTokens(tokens).reduce(
+    (length, token) =>
+      length +
+      ('tokens' in token && token.tokens ? getVisibleLength(token.tokens) : token.raw.length),
+    0,
+  );
+}
+
 export function MarkdownTable({ table }: { table: Tokens.Table }) {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const rows = [table.header, ...table.rows];
   // Rows are laid out independently, so their cells align only with a width that they share.
   const columnWidths = table.header.map((_, columnIndex) => {
     const length = rows.reduce(
-      (max, row) => Math.max(max, row[columnIndex]?.text.length ?? 0),
+      (max, row) => Math.max(max, getVisibleLength(row[columnIndex]?.tokens ?? [])),
       MIN_COLUMN_LENGTH,
     );
     return Math.min(length, MAX_COLUMN_LENGTH) * CHARACTER_WIDTH * fontScale + 2 * spacing.sm;

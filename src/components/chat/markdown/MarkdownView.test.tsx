@@ -1,5 +1,5 @@
 import { act, render, screen } from '@testing-library/react-native';
-import { Image } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
 
 import { createFakeDependencies } from '../../../../dev/fakes/createFakeDependencies';
 import { pressButton, pressControl } from '../../../../test/screens/interactions';
@@ -66,4 +66,11 @@ test('copies a code block', async () => {
   await pressButton('Copy code');
 
   expect(clipboard.text).toBe('npm ci\nnpm test');
+});
+
+test('the address of a link does not widen its table column', async () => {
+  await renderMarkdown('| Docs | Size |\n|---|---|\n| [4 KB](https://example.com/limits) | 8 KB |');
+
+  const { width } = StyleSheet.flatten(screen.getByText('Size').props.style);
+  expect(screen.getByText('Docs')).toHaveStyle({ width });
 });

@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme';
 import type { AgentStatus } from '../../../types/agent';
 import type { ChatMessage, ToolMessage } from '../../../types/chat';
+import { StatusLabel } from '../../common/StatusLabel';
 import { Text } from '../../common/Text';
 import { excerptText } from '../excerptText';
 import { Bubble } from './Bubble';
 import { CollapsibleMarkdown } from './CollapsibleMarkdown';
 import type { Expansion } from './Expansion';
 import { QuestionCard } from './QuestionCard';
-import { StatusLabel } from './StatusLabel';
 import { ToolRow } from './ToolRow';
 import { UserBubble } from './UserBubble';
 

@@ -3,10 +3,10 @@ import { Image, StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../../theme';
 import type { OutgoingMessage } from '../../../types/reply';
 import { Button } from '../../common/Button';
+import { StatusLabel, type StatusLabelProps } from '../../common/StatusLabel';
 import { Text } from '../../common/Text';
 import { REJECTION_TEXTS } from '../../prompt/rejectionTexts';
 import type { Expansion } from './Expansion';
-import { StatusLabel, type StatusLabelProps } from './StatusLabel';
 import { UserBubble } from './UserBubble';
 
 const THUMBNAIL_SIZE = 88;

@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../../theme';
 import type { ToolMessage } from '../../../types/chat';
+import { StatusLabel } from '../../common/StatusLabel';
 import { Text } from '../../common/Text';
 import { Bubble } from './Bubble';
-import { StatusLabel } from './StatusLabel';
 
 export function QuestionCard({ message }: { message: ToolMessage }) {
   const { questions = [], answers = {}, status } = message;

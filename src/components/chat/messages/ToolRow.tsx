@@ -1,13 +1,14 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { useIsFontLarge } from '../../../hooks/useIsFontLarge';
 import { colors, radii, sizes, spacing } from '../../../theme';
 import type { AgentStatus } from '../../../types/agent';
 import type { ToolCategory, ToolMessage } from '../../../types/chat';
 import { Icon, type IconName } from '../../common/Icon';
+import { StatusLabel } from '../../common/StatusLabel';
 import { Text } from '../../common/Text';
 import { Touchable } from '../../common/Touchable';
 import type { Expansion } from './Expansion';
-import { StatusLabel } from './StatusLabel';
 import { ToolDetails } from './ToolDetails';
 
 const CATEGORY_ICONS: Record<ToolCategory, IconName> = {
@@ -41,6 +42,7 @@ interface ToolRowProps extends Expansion {
 
 export function ToolRow({ message, agentStatus, isExpanded, onToggle }: ToolRowProps) {
   const status = getDisplayStatus(message, agentStatus);
+  const lineCount = useIsFontLarge() ? 2 : 1;
   return (
     <View style={[styles.frame, isExpanded && styles.expandedFrame]}>
       <Touchable
@@ -50,7 +52,12 @@ export function ToolRow({ message, agentStatus, isExpanded, onToggle }: ToolRowP
         style={styles.header}
       >
         <Icon name={CATEGORY_ICONS[message.category]} size={15} />
-        <Text variant="code" color={colors.textSecondary} numberOfLines={1} style={styles.summary}>
+        <Text
+          variant="code"
+          color={colors.textSecondary}
+          numberOfLines={lineCount}
+          style={styles.summary}
+        >
           {message.text}
         </Text>
         <Outcome message={message} status={status} />

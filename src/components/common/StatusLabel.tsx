@@ -1,8 +1,8 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { colors, spacing } from '../../../theme';
-import { Icon, type IconName } from '../../common/Icon';
-import { Text } from '../../common/Text';
+import { colors, MAX_CHROME_FONT_SCALE, spacing } from '../../theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
 
 export interface StatusLabelProps {
   icon: IconName;
@@ -20,7 +20,12 @@ export function StatusLabel({
   return (
     <View style={[styles.row, style]}>
       <Icon name={icon} size={14} color={color} />
-      <Text variant="label" color={color} style={styles.label}>
+      <Text
+        variant="label"
+        color={color}
+        maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>
