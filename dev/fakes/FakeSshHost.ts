@@ -44,9 +44,11 @@ export class FakeSshHost {
   hostKey: HostKey;
   /** The credentials that log in. Undefined accepts every credential; an empty list refuses all. */
   acceptedCredentials: SshCredential[] | undefined;
-  /** `timeout` never answers a connection attempt, and `refuse` fails it at once. */
-  connectFault: 'timeout' | 'refuse' | undefined;
+  /** `timeout` never answers a connection attempt; `refuse` and `handshake` fail it at once. */
+  connectFault: 'timeout' | 'refuse' | 'handshake' | undefined;
   isSftpAvailable = true;
+  /** An upload stops halfway, until it times out or the connection ends. */
+  shouldStallUploads = false;
   /** Delay of each request. At 0, the fake needs no timer to make progress. */
   latencyMs = 0;
 

@@ -50,6 +50,7 @@ export class FakeSshTransport implements SshTransport {
         if (!host) throw new SshError('unreachable', `No fake host is named ${hostname}`);
         host.connectAttemptCount += 1;
         if (host.connectFault === 'refuse') throw new SshError('unreachable', 'Connection refused');
+        if (host.connectFault === 'handshake') throw new SshError('handshakeFailed', 'No banner');
         if (host.connectFault === 'timeout') await new Promise<void>(call.onAbort);
         await this.sendRequest(host, call);
         this.session = { host, hostKey: host.hostKey };
@@ -115,6 +116,7 @@ export class FakeSshTransport implements SshTransport {
       for (const fraction of [0.5, 1]) {
         await this.sendRequest(host, call);
         onProgress?.(fraction);
+        if (host.shouldStallUploads) await new Promise<void>(call.onAbort);
       }
       host.uploadedFiles.set(path, bytes);
       release();

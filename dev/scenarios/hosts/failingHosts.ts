@@ -31,6 +31,11 @@ export const FAILING_HOSTS: ScenarioHost[] = [
       sshHost.connectFault = 'refuse';
     },
   }),
+  createHost('Not SSH', {
+    configure({ sshHost }) {
+      sshHost.connectFault = 'handshake';
+    },
+  }),
   createHost('Refuses login', {
     configure({ sshHost }) {
       sshHost.acceptedCredentials = [];
