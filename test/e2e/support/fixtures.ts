@@ -3,9 +3,8 @@ import { test as baseTest, expect } from '@playwright/test';
 import { startBridge } from '../../../dev/bridge/startBridge';
 import type { ScenarioName } from '../../../dev/scenarios/scenarios';
 import { type SshdFixture, startSshdFixture } from '../../../dev/sshd/startSshdFixture';
+import { installPageGuard } from './installPageGuard';
 import { type RealHostOptions, saveRealHost } from './saveRealHost';
-
-const LOOPBACK_HOSTNAMES = ['127.0.0.1', 'localhost', '[::1]'];
 
 interface Fixtures {
   /** Fails the test on any page error and on any connection that would leave loopback. */
@@ -18,30 +17,15 @@ interface Fixtures {
   openRealHost(options?: RealHostOptions): Promise<void>;
 }
 
-function isRemoteUrl({ protocol, hostname }: URL): boolean {
-  return /^(http|ws)s?:$/.test(protocol) && !LOOPBACK_HOSTNAMES.includes(hostname);
-}
-
 // The hooks lint rule would take Playwright's usual parameter name, `use`, for React's hook.
 export const test = baseTest.extend<Fixtures>({
   pageGuard: [
     async ({ context }, provide) => {
-      const violations: string[] = [];
-      context.on('weberror', (event) =>
-        violations.push(`Page error: ${event.error().stack || event.error()}`),
-      );
-      await context.route(isRemoteUrl, (route) => {
-        violations.push(`Request to ${route.request().url()}`);
-        return route.abort();
-      });
-      await context.routeWebSocket(isRemoteUrl, (route) => {
-        violations.push(`WebSocket to ${route.url()}`);
-        return route.close();
-      });
+      const assertNoViolations = await installPageGuard(context);
       // If PREVIEW_URL is a development server, these would reload the page when a file changes.
       await context.routeWebSocket(/\/(hot|message)$/, () => {});
       await provide();
-      expect(violations).toEqual([]);
+      assertNoViolations();
     },
     { auto: true },
   ],
