@@ -41,6 +41,10 @@ describe('iOS', () => {
     );
   });
 
+  test('adopts the scene life cycle, without which a build from Xcode 27 traps at launch', () => {
+    expect(readPlist('Info.plist').UIApplicationSceneManifest).toBeDefined();
+  });
+
   test('has no entitlement, so none for push', () => {
     expect(Object.keys(readPlist('Beckon.entitlements'))).toEqual([]);
   });
