@@ -106,7 +106,10 @@ export interface Multiplexer {
   capturePane(paneId: string, historyLineCount?: number): Promise<PaneCapture>;
   /** Lists the ids of the pane's processes, which identify an agent's transcript. */
   listProcessIds(paneId: string): Promise<number[]>;
-  /** Checks the guard and writes the input in one exec. After a rejection the outcome is unknown. */
+  /**
+   * Checks the guard and writes the input in one exec, which after a paste also gives the agent time
+   * to take it. After a rejection the outcome is unknown.
+   */
   writeToPane(paneId: string, step: WriteStep, tokens: ReplyTokens): Promise<WriteOutcome>;
   /** Determines whether an interrupted write reached the pane, and prevents it from doing so later. */
   resolveWrite(paneId: string, tokens: ReplyTokens): Promise<'written' | 'notWritten' | 'unknown'>;

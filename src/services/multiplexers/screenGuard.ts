@@ -4,6 +4,13 @@ import type { WriteGuard } from '../../types/paneWrite';
 export const WRITE_EXIT_CODES = { invalidArgument: 2, screenChanged: 10, conflict: 11 } as const;
 
 /**
+ * An agent needs this long to take a paste before the next input. Codex holds its dialogs back for
+ * 1 s after a paste, so a longer delay would let one open before Enter. The scripts wait, because
+ * Android runs no timer for an app that the user left right after sending.
+ */
+export const PASTE_DELAY_SECONDS = 0.3;
+
+/**
  * Defines `has_notice`, which reads a screen on standard input. Claude Code draws some dialogs above
  * its input box, where they take Enter. Their key hint, which may wrap, then touches the box's upper
  * rule, the last rule but one. An empty line separates that rule from a message.

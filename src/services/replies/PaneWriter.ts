@@ -9,12 +9,7 @@ import type { PaneTarget } from '../session/SessionContext';
 import { hasSshErrorCode } from '../ssh/SshError';
 import { ReplyRejectedError, WriteInterruptedError } from './replyErrors';
 
-/**
- * An agent needs this long to take a paste before the next input. Codex holds its dialogs back
- * for 1 s after a paste, so a longer delay would let one open before Enter.
- */
-const PASTE_DELAY_MS = 300;
-/** After a longer pause, as when the app was suspended, the box may hold someone else's text. */
+/** After a longer pause, as when iOS froze the app, the box may hold someone else's text. */
 const MAX_PASTE_AGE_MS = 10_000;
 const REDRAW_POLL_INTERVAL_MS = 50;
 const REDRAW_TIMEOUT_MS = 4000;
@@ -92,7 +87,6 @@ export class PaneWriter {
     if (outcome === 'conflict') throw new ReplyRejectedError('conflict');
     if (outcome === 'screenChanged') return false;
     this.replyToken = tokens.newToken;
-    if (input.type === 'paste') await sleep(PASTE_DELAY_MS);
     return true;
   }
 

@@ -90,16 +90,25 @@ test('does not submit a slash command as the end of a draft that was typed on th
   expect(hostPane.agentEvents).toEqual([]);
 });
 
-test('sends no Enter if the app was suspended after the paste', async () => {
+test('finishes a message in the background, where Android runs no timers', async () => {
   const { hostPane, paneKey, session } = await createFixture();
-  const result = session.replies.sendMessage(paneKey, { text: 'ship it', images: [] });
+  void session.replies.sendMessage(paneKey, { text: 'ship it', images: [] });
+
+  session.setSuspended(true);
   await jest.advanceTimersByTimeAsync(0);
 
-  jest.setSystemTime(Date.now() + 60_000);
-  hostPane.write('\x15an unfinished draft');
-  await jest.advanceTimersByTimeAsync(1_000);
+  expect(hostPane.agentEvents).toMatchObject([{ type: 'message', text: 'ship it' }]);
+});
 
-  expect(await result).toEqual({ status: 'rejected', reason: 'disconnected' });
+test('sends no Enter if the app was frozen after the paste', async () => {
+  const { hostPane, sendText } = await createFixture();
+  jest.spyOn(hostPane, 'paste').mockImplementation(() => {
+    jest.setSystemTime(Date.now() + 60_000);
+    hostPane.write('a draft that was typed on the host meanwhile');
+  });
+
+  expect(await sendText('ship it')).toEqual({ status: 'rejected', reason: 'disconnected' });
+
   expect(hostPane.agentEvents).toEqual([]);
 });
 

@@ -1,4 +1,4 @@
-import { CHECK_GUARD_FUNCTION, WRITE_EXIT_CODES } from '../screenGuard';
+import { CHECK_GUARD_FUNCTION, PASTE_DELAY_SECONDS, WRITE_EXIT_CODES } from '../screenGuard';
 import { ENTER_DIRECTORY_FUNCTION } from '../startDirectory';
 
 /** Consumes the arguments `BINARY_PATH SESSION`, which every script in this file takes first. */
@@ -35,7 +35,8 @@ if [ "$5" = paste ]; then
 fi
 call_herdr pane read "$1" --source detection | check_guard "$2" "$3" "$4" ||
   exit ${WRITE_EXIT_CODES.screenChanged}
-call_herdr pane "$subcommand" "$1" "$input"`;
+call_herdr pane "$subcommand" "$1" "$input" || exit
+[ "$5" != paste ] || sleep ${PASTE_DELAY_SECONDS}`;
 
 /** Arguments: `PANE LABEL`. herdr trims the space, which keeps `--clear` from being an option. */
 export const RENAME_PANE_SCRIPT = `${SESSION_PROLOGUE}

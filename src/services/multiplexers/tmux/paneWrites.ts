@@ -1,7 +1,12 @@
 import { Buffer } from 'buffer';
 import type { KeyName, WriteStep } from '../../../types/paneWrite';
 import { MultiplexerError, type ReplyTokens, type WriteOutcome } from '../Multiplexer';
-import { CHECK_GUARD_FUNCTION, formatGuardArguments, WRITE_EXIT_CODES } from '../screenGuard';
+import {
+  CHECK_GUARD_FUNCTION,
+  formatGuardArguments,
+  PASTE_DELAY_SECONDS,
+  WRITE_EXIT_CODES,
+} from '../screenGuard';
 import { assertPaneId, type TmuxClient, type TmuxScript } from './TmuxClient';
 import { createCommandError } from './tmuxErrors';
 
@@ -46,7 +51,11 @@ set -- if-shell -F -t "$pane_id" "$is_writable" \\
   'display -p conflict'
 if [ "$input_type" = paste ]; then
   result=$(printf %s "$text" | "$tmux" load-buffer -b "$new_token" - ';' "$@")
-  [ "$result" = written ] || "$tmux" delete-buffer -b "$new_token" 2>/dev/null
+  if [ "$result" = written ]; then
+    sleep ${PASTE_DELAY_SECONDS}
+  else
+    "$tmux" delete-buffer -b "$new_token" 2>/dev/null
+  fi
 else
   result=$("$tmux" "$@")
 fi
