@@ -9,8 +9,9 @@ export interface PaneDraft extends Draft {
 }
 
 // The schemas apply to reads and writes alike. Images stay in memory, and text is stored up to the
-// size that can be sent, because Android cannot read an item of several megabytes.
-const textSchema = z.string().transform((text) => text.slice(0, MAX_REPLY_BYTES));
+// size that can be sent, because Android cannot read an item of several megabytes. One character
+// more keeps a text that was cut from being sent as if it were whole.
+const textSchema = z.string().transform((text) => text.slice(0, MAX_REPLY_BYTES + 1));
 
 const outgoingMessageSchema = z
   .object({

@@ -1,4 +1,6 @@
 import { createFakeDependencies } from '../../dev/fakes/createFakeDependencies';
+import { MAX_REPLY_BYTES } from '../constants/limits';
+import { isReplyTooLong } from '../services/replies/replyText';
 import { formatPaneKey } from '../services/session/paneKey';
 import type { OutgoingMessage } from '../types/reply';
 import { createDraftStore, selectDraft } from './draftStore';
@@ -29,6 +31,14 @@ test('keeps the text of a draft, without its images, across a restart', async ()
   actions.updateDraft(PANE_KEY, { text: 'draft', images: [IMAGE] });
 
   expect(await readStoredDraft()).toMatchObject({ text: 'draft', images: [] });
+});
+
+test('never restores the start of an oversized draft as a text that can be sent', async () => {
+  const { actions, readStoredDraft } = await createFixture();
+
+  actions.updateDraft(PANE_KEY, { text: 'a'.repeat(2 * MAX_REPLY_BYTES) });
+
+  expect(isReplyTooLong((await readStoredDraft()).text)).toBe(true);
 });
 
 test('restores a message that was being sent as unknown', async () => {
