@@ -113,6 +113,22 @@ describe('events', () => {
 });
 
 describe('poll', () => {
+  test("delivers a working agent's new text, but not its timer", async () => {
+    const host = await HerdrTestHost.start();
+    const paneId = await host.createAgentPane();
+    await host.showText(paneId, 'Working (esc to interrupt · 5s');
+    const { watcher, getPane } = await startWatcher(host);
+    await watcher.refresh();
+
+    await host.showText(paneId, ' · 40 tokens)');
+    await watcher.refresh();
+    expect(getPane(paneId)?.screenText).not.toContain('40 tokens');
+
+    await host.showText(paneId, '\nTests passed');
+    await watcher.refresh();
+    expect(getPane(paneId)?.screenText).toContain('Tests passed');
+  });
+
   test('delivers changes on a release that has no event bridge', async () => {
     const host = await HerdrTestHost.start({ version: '0.8.2' });
     const paneId = await host.createAgentPane();

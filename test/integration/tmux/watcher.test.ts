@@ -140,6 +140,16 @@ describe('on a request', () => {
     expect((await sendRequest()).body).toContain(`${line}\r${footer}`);
   });
 
+  test('sends the moved cursor of a question that is open while the agent works', async () => {
+    const pane = await startRecorderPane(fixture, NEW_SESSION);
+    await pane.draw('Working (5s • esc to interrupt)', '› 1. Yes', '  2. No');
+    const { sendRequest } = await startScript();
+
+    await pane.draw('Working (5s • esc to interrupt)', '  1. Yes', '› 2. No');
+
+    expect((await sendRequest()).body).toContain('› 2. No');
+  });
+
   test('sends a heartbeat if nothing changed', async () => {
     await startRecorderPane(fixture, NEW_SESSION);
     const { sendRequest } = await startScript();

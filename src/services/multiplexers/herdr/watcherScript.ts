@@ -1,3 +1,4 @@
+import { REMOVE_ANIMATIONS_FUNCTION } from '../screenHints';
 import { RUN_WATCHER_FUNCTION } from '../watcherLoop';
 import { COPY_SCREENS_LINE, PRINT_DELTA_FUNCTION } from './recordDelta';
 import { SNAPSHOT_FUNCTIONS } from './snapshotScript';
@@ -56,6 +57,19 @@ update_subscriptions() {
 }`;
 
 /**
+ * Defines `keep_previous_screens PREVIOUS`, a filter for screen records. It replaces a record that
+ * differs from one in `PREVIOUS` only by an animation with that one, which a delta does not repeat.
+ */
+const KEEP_PREVIOUS_SCREENS_FUNCTION = String.raw`
+keep_previous_screens() {
+  { printf '%s\n' "$1" current; cat; } | awk '${REMOVE_ANIMATIONS_FUNCTION}
+    !is_current && $0 == "current" { is_current = 1; next }
+    { content = remove_animations($0) }
+    !is_current { previous[content] = $0; next }
+    { print ((content in previous) ? previous[content] : $0) }'
+}`;
+
+/**
  * Arguments: `BINARY_PATHS NONCE CLIENT_TAG`. Each frame is a delta of the snapshot's records.
  *
  * A request reads every agent's screen. An event reads only the screens of agents whose status
@@ -64,6 +78,7 @@ update_subscriptions() {
  */
 export const WATCHER_SCRIPT = String.raw`${SNAPSHOT_FUNCTIONS}
 ${PRINT_DELTA_FUNCTION}
+${KEEP_PREVIOUS_SCREENS_FUNCTION}
 ${SUBSCRIPTION_FUNCTIONS}
 ${RUN_WATCHER_FUNCTION}
 newline='
@@ -79,7 +94,7 @@ handle_request() {
   select_binary
   header=$(print_header) previous_records=$tree$newline$screens
   read_tree
-  screens=$(printf '%s\n' "$agents" | print_screens)
+  screens=$(printf '%s\n' "$agents" | print_screens | keep_previous_screens "$screens")
   records=$tree$newline$screens
   [ "$records" = "$previous_records" ] || print_delta "$previous_records" "$records"
 }

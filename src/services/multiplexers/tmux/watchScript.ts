@@ -1,16 +1,14 @@
+import {
+  DIALOG_HINT_PATTERN,
+  REMOVE_ANIMATIONS_FUNCTION,
+  WORKING_HINT_PATTERN,
+} from '../screenHints';
 import { RUN_WATCHER_FUNCTION } from '../watcherLoop';
 import { SNAPSHOT_PRELUDE } from './snapshotScript';
 import type { TmuxScript } from './TmuxClient';
 
 const POLL_SECONDS = 0.15;
-
-// These patterns only decide how soon a screen is sent. The agents' parsers decide what it means.
-const DIALOG_HINT_PATTERN =
-  'esc to cancel|esc back|enter to (confirm|select|submit)|enter (send|continue)|to answer|(❯|›) [0-9]+[.] ';
-const WORKING_HINT_PATTERN = 'esc to interrupt';
 const DIALOG_HINT_LINE_COUNT = 12;
-/** In a screen record: the symbols that start a line, and a timer with the counters that follow it. */
-const ANIMATION_PATTERN = `[\\t\\r][^0-9A-Za-z]*|[(]([0-9]+[hms]|${WORKING_HINT_PATTERN})[^\\r]*`;
 
 /**
  * Sets `now` and `active_panes`, the panes of windows that had output since the time `$1`. Marks the
@@ -58,7 +56,8 @@ print_tree_changes() {
  */
 const ADD_SIGNATURES_FUNCTION = `
 add_signatures() {
-  awk -F '\\t' '{
+  awk -F '\\t' '${REMOVE_ANIMATIONS_FUNCTION}
+  {
     text = tail = ""; state = "idle"; tail_line_count = 0
     for (line_index = split($0, lines, "\\r"); line_index > 0; line_index--) {
       line = tolower(lines[line_index])
@@ -70,9 +69,7 @@ add_signatures() {
       gsub(/deny this request in [0-9:]*|[^!-~]+/, "", text)
       state = "dialog" text
     }
-    content = $0
-    if (state == "working") gsub(/${ANIMATION_PATTERN}/, " ", content)
-    print substr($2, 2) + 0; print state; print content; print
+    print substr($2, 2) + 0; print state; print remove_animations($0); print
   }'
 }`;
 
