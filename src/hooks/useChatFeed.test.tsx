@@ -1,11 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 
 import { pressButton } from '../../test/screens/interactions';
 import { advanceTime, openAgentChat } from '../../test/screens/openAgentSession';
 
-// On a phone the terminal is pushed over the chat, which stays mounted.
-beforeAll(() => Dimensions.set({ window: { ...Dimensions.get('window'), width: 390 } }));
 beforeEach(() => jest.useFakeTimers());
 
 test('reads nothing under the terminal, and catches up afterwards', async () => {

@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 
 import { WORKSTATION } from '../../dev/scenarios/hosts/workstation';
 import { pressButton, sendEvent } from '../../test/screens/interactions';
@@ -12,8 +11,6 @@ import {
 import { renderApp } from '../../test/screens/renderApp';
 import { spyOnBackButton } from '../../test/screens/spyOnBackButton';
 
-// Jest's default window is wide enough for the sidebar.
-beforeAll(() => Dimensions.set({ window: { ...Dimensions.get('window'), width: 390 } }));
 beforeEach(() => jest.useFakeTimers());
 
 /** Opens a chat from its card on Hosts, so that no route below it shows the tree. */

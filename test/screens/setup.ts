@@ -1,3 +1,8 @@
+import { Dimensions } from 'react-native';
+
+// The default window is wide enough for the sidebar, and most users hold a phone.
+Dimensions.set({ window: { ...Dimensions.get('window'), width: 390, height: 844 } });
+
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
