@@ -41,7 +41,7 @@ export function ChatView({ hostId, paneKey, onBack, onOpenTerminal, onOpenPane }
         subtitle={pane && `${getProgramName(pane)} · ${pane.locationLabel}`}
         onBack={onBack}
       >
-        <NextAgentButton hostId={hostId} paneKey={paneKey} onOpenPane={onOpenPane} />
+        <NextAgentButton paneKey={paneKey} onOpenPane={onOpenPane} />
         {pane && (
           <IconButton icon="terminal" accessibilityLabel="Open terminal" onPress={onOpenTerminal} />
         )}

@@ -9,16 +9,14 @@ import { Pill } from '../common/Pill';
 import { Touchable } from '../common/Touchable';
 
 interface NextAgentButtonProps {
-  hostId: string;
   paneKey: PaneKey;
   onOpenPane(pane: Pane): void;
 }
 
-/** Steps through the other blocked agents of this host and of watched hosts, oldest first. */
-export function NextAgentButton({ hostId, paneKey, onOpenPane }: NextAgentButtonProps) {
+/** Steps through the other blocked agents of every connected host, oldest first. */
+export function NextAgentButton({ paneKey, onOpenPane }: NextAgentButtonProps) {
   const hosts = useStore(useStores().hostStore, (state) => state.hosts);
-  const hostIds = hosts.filter((host) => host.id === hostId || host.isWatched).map(({ id }) => id);
-  const panes = useBlockedPanes(hostIds);
+  const panes = useBlockedPanes(hosts.map(({ id }) => id));
   const currentIndex = panes.findIndex(({ key }) => key === paneKey);
   const nextPane = panes[(currentIndex + 1) % panes.length];
   if (!nextPane || nextPane.key === paneKey) return null;
