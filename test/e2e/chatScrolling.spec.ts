@@ -7,6 +7,7 @@ import {
   formatClaudePrompts,
   formatRecords,
 } from '../support/transcriptRecords';
+import { getComposerInput } from './support/composer';
 import { expect, test } from './support/fixtures';
 import { getButton, getRow, getText } from './support/locators';
 
@@ -100,7 +101,7 @@ test('expanding the last tool row brings its output into view', async ({ page })
 });
 
 test('a growing composer keeps the chat at its bottom', async ({ page }) => {
-  await page.getByRole('textbox', { name: 'Message' }).fill('line\n'.repeat(8));
+  await getComposerInput(page).fill('line\n'.repeat(8));
 
   await expectAtBottom(page);
 });
@@ -115,9 +116,11 @@ test('rotating keeps the chat at its bottom', async ({ page }) => {
 test('after scrolling up, a new message moves nothing until the jump', async ({ page }) => {
   await scrollUpTo(page, 'Message 180');
   const top = await getTop(page, 'Message 180');
+  const readHeight = () => page.getByTestId('chat-timeline').evaluate((list) => list.scrollHeight);
+  const height = await readHeight();
 
   await appendText(page, formatClaudePrompts('Latest'));
-  await scrollBy(page, 0);
+  await expect.poll(readHeight).toBeGreaterThan(height);
   expect(await getTop(page, 'Message 180')).toBe(top);
 
   await getButton(page, JUMP_LABEL).tap();

@@ -16,14 +16,18 @@ async function typeAndAdvance(page: Page, text: string, nextLabel: string): Prom
   await expect(page.getByRole('textbox', { name: nextLabel, exact: true })).toBeFocused();
 }
 
-test('swiping left offers Edit, which opens the editor @tablet', async ({ page, openScenario }) => {
-  await openScenario('demo');
-  await swipeRowOpen(page, 'Build box');
+test(
+  'swiping left offers Edit, which opens the editor',
+  { tag: '@tablet' },
+  async ({ page, openScenario }) => {
+    await openScenario('demo');
+    await swipeRowOpen(page, 'Build box');
 
-  await getButton(page, 'Edit Build box').tap();
+    await getButton(page, 'Edit Build box').tap();
 
-  await expect(page.getByRole('textbox', { name: 'Name', exact: true })).toHaveValue('Build box');
-});
+    await expect(page.getByRole('textbox', { name: 'Name', exact: true })).toHaveValue('Build box');
+  },
+);
 
 test('a host that is swiped and deleted stays deleted after a reload', async ({
   page,
@@ -68,12 +72,16 @@ test('a host that is typed key by key survives a reload', async ({ page, openSce
   await expect(getText(page, 'pi@lab.local:2222')).toBeVisible();
 });
 
-test('a tablet shows the hosts in two columns @tablet-only', async ({ page, openScenario }) => {
-  await openScenario('demo');
+test(
+  'a tablet shows the hosts in two columns',
+  { tag: '@tablet-only' },
+  async ({ page, openScenario }) => {
+    await openScenario('demo');
 
-  const firstBox = await getRow(page, 'Workstation').boundingBox();
-  const secondBox = await getRow(page, 'Build box').boundingBox();
+    const firstBox = await getRow(page, 'Workstation').boundingBox();
+    const secondBox = await getRow(page, 'Build box').boundingBox();
 
-  expect(secondBox?.y).toBe(firstBox?.y);
-  expect(secondBox?.x).toBeGreaterThan(firstBox?.x ?? Infinity);
-});
+    expect(secondBox?.y).toBe(firstBox?.y);
+    expect(secondBox?.x).toBeGreaterThan(firstBox?.x ?? Infinity);
+  },
+);

@@ -1,6 +1,10 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { getButton } from './locators';
+
+export function getComposerInput(page: Page): Locator {
+  return page.getByRole('textbox', { name: 'Message' });
+}
 
 export async function attachImage(page: Page, buffer: Buffer): Promise<void> {
   const fileChooser = page.waitForEvent('filechooser');
@@ -9,6 +13,6 @@ export async function attachImage(page: Page, buffer: Buffer): Promise<void> {
 }
 
 export async function sendMessage(page: Page, text: string): Promise<void> {
-  await page.getByRole('textbox', { name: 'Message' }).fill(text);
+  await getComposerInput(page).fill(text);
   await getButton(page, 'Send').tap();
 }
