@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import type { DemoHost } from '../../dev/demo/DemoHost';
 import type { ScenarioHost } from '../../dev/scenarios/Scenario';
-import { pressButton } from '../../test/screens/interactions';
+import { pressButton, sendEvent } from '../../test/screens/interactions';
 import {
   advanceTime,
   createAgentHost,
@@ -133,6 +134,23 @@ test('a host with no multiplexer offers a plain shell', async () => {
 
   expect(screen.getByText('herdr or tmux not found on this host')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Open a shell' })).toBeOnTheScreen();
+});
+
+test('pulling down finds a multiplexer that was installed meanwhile', async () => {
+  let installTmux = () => {};
+  await openSession({}, ({ sshHost: { execHandlers } }) => {
+    const originalHandlers = new Map(execHandlers);
+    execHandlers.set('detect-multiplexers', () => ({ stdout: '' }));
+    installTmux = () =>
+      originalHandlers.forEach((handler, name) => execHandlers.set(name, handler));
+  });
+  expect(screen.getByText('herdr or tmux not found on this host')).toBeOnTheScreen();
+  installTmux();
+
+  await sendEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+  await advanceTime();
+
+  expect(screen.getByRole('button', { name: /^Migrate, / })).toBeOnTheScreen();
 });
 
 test('a multiplexer with nothing running offers to start a session', async () => {
