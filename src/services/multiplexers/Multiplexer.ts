@@ -24,7 +24,10 @@ export interface PaneSnapshot extends PaneDescription, PaneCapture {
   reportedStatus?: Exclude<AgentStatus, 'exited'>;
 }
 
-/** `screenText` is the visible screen of a pane that has an agent, and empty for other panes. */
+/**
+ * `screenText` is the visible screen of a pane that has an agent, and empty for other panes. A
+ * watcher does not update it when only a working agent's spinner or timer changes.
+ */
 export interface MultiplexerSnapshot {
   containers: Container[];
   /** One entry per pane id. Panes that were blocked earlier come first, where that is known. */
