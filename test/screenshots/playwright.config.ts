@@ -11,6 +11,14 @@ export default defineConfig({
   reporter: 'dot',
   // A test spends much of its time waiting for the screen to settle.
   workers: '100%',
+  use: {
+    ...browserTestConfig.use,
+    launchOptions: {
+      ...browserTestConfig.use?.launchOptions,
+      // An emulated scale factor does not reach the terminal's frame, and phones use no hinting.
+      args: ['--force-device-scale-factor=2', '--font-render-hinting=none'],
+    },
+  },
   projects: DEVICES.map(({ viewport, insets, hasOnlyMainStates }) => ({
     name: `${viewport.width}x${viewport.height}`,
     grep: hasOnlyMainStates ? /@main/ : undefined,

@@ -32,10 +32,9 @@ export const HOST_STATES: ScreenState[] = [
   { name: 'hosts-overflow', scenario: 'overflow', steps: [waitForText('Runner 1')] },
   { name: 'hosts-watched', scenario: 'watched', isMain: true, steps: [waitForText('6 need you')] },
   {
-    name: 'hosts-watched-list',
+    name: 'hosts-one-watched',
     isMain: true,
-    scenario: 'watched',
-    steps: [waitForText('6 need you'), showText('Home lab')],
+    steps: [...watchHost('Workstation'), showText('2 need you')],
   },
   {
     name: 'hosts-failing',
