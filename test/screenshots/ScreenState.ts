@@ -10,7 +10,7 @@ export interface ScreenState {
   name: string;
   /** The default is `demo`. */
   scenario?: ScenarioName;
-  /** A main state is captured at twice the resolution, and also on a phone in landscape. */
+  /** A main state is also captured on a phone in landscape. */
   isMain?: boolean;
   /** The last step waits for something that only this state shows. */
   steps: Step[];

@@ -3,6 +3,8 @@ import { defineConfig } from '@playwright/test';
 import browserTestConfig from '../../playwright.config';
 import { DEVICES } from './devices';
 
+const SCALE_FACTOR = 2;
+
 export default defineConfig({
   ...browserTestConfig,
   testDir: '.',
@@ -13,10 +15,11 @@ export default defineConfig({
   workers: '100%',
   use: {
     ...browserTestConfig.use,
+    deviceScaleFactor: SCALE_FACTOR,
     launchOptions: {
       ...browserTestConfig.use?.launchOptions,
       // An emulated scale factor does not reach the terminal's frame, and phones use no hinting.
-      args: ['--force-device-scale-factor=2', '--font-render-hinting=none'],
+      args: [`--force-device-scale-factor=${SCALE_FACTOR}`, '--font-render-hinting=none'],
     },
   },
   projects: DEVICES.map(({ viewport, insets, hasOnlyMainStates }) => ({

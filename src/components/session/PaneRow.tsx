@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 10,
     paddingLeft: spacing.md,
-    paddingRight: spacing.sm,
+    paddingRight: 10,
     paddingVertical: spacing.sm,
   },
   selected: { backgroundColor: applyOpacity(colors.blue, 0.12) },
