@@ -14,6 +14,7 @@ import { createKeyStep, planResponseStep } from './planPromptStep';
 import { ReplyRejectedError, WriteInterruptedError } from './replyErrors';
 import { isReplyTooLong, normalizeReplyText } from './replyText';
 import { resolveInterruptedWrite } from './resolveInterruptedWrite';
+import { verifyPromptHead } from './verifyPromptHead';
 
 /** A second Escape soon after the first opens the agent's menu for rewinding the conversation. */
 const MIN_INTERRUPT_INTERVAL_MS = 1500;
@@ -62,9 +63,10 @@ export class ReplyService {
     promptId: string,
     response: PromptResponse,
   ): Promise<ReplyResult> {
-    return this.runReply(paneKey, promptId, (writer) =>
-      answerPrompt(writer, (state) => planResponseStep(state, response)),
-    );
+    return this.runReply(paneKey, promptId, async (writer) => {
+      if (response.type !== 'deny') await verifyPromptHead(writer);
+      await answerPrompt(writer, (state) => planResponseStep(state, response));
+    });
   }
 
   async sendMessage(

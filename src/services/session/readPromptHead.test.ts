@@ -57,3 +57,25 @@ test('shows the start of a command that was queued behind an approved one', asyn
 
   expect(getPane().prompt?.detail).toBe(SECOND_REQUEST.command);
 });
+
+test('approves a command whose start is still the one that the card showed', async () => {
+  const { session, getPane } = await createBlockedFixture();
+  const { key, prompt } = getPane();
+
+  const result = session.replies.sendPromptResponse(key, prompt?.id ?? '', { type: 'approve' });
+  await jest.advanceTimersByTimeAsync(1_000);
+
+  expect(await result).toEqual({ status: 'sent' });
+});
+
+test('sends no key to a command that differs from the shown one only above the screen', async () => {
+  const { session, demoHost, getAgent, getPane } = await createBlockedFixture();
+  const { key, prompt } = getPane();
+  getAgent().showPrompt(SECOND_REQUEST);
+
+  const result = session.replies.sendPromptResponse(key, prompt?.id ?? '', { type: 'approve' });
+  await jest.advanceTimersByTimeAsync(1_000);
+
+  expect(await result).toEqual({ status: 'rejected', reason: 'promptChanged' });
+  expect(demoHost.getPane('main').receivedText).toBe('');
+});
