@@ -14,7 +14,7 @@ export interface Point {
 }
 
 /** `row` counts from the first line of the scrollback. */
-export interface Cell {
+interface Cell {
   column: number;
   row: number;
 }

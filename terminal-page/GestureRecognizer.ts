@@ -1,6 +1,6 @@
 import type { Point } from './Emulator';
 
-export interface GestureListener {
+interface GestureListener {
   /** Returns true to receive the whole gesture as `onSelectionDrag`. */
   onPress(point: Point, event: PointerEvent): boolean;
   onTap(point: Point): void;

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { applyOpacity, colors, radii, spacing } from '../../theme';
 import { Text } from '../common/Text';
 
-const DEFAULT_MAX_LINE_COUNT = 400;
+const MAX_LINE_COUNT = 400;
 const MAX_LINE_LENGTH = 500;
 /** An agent's screen puts a line number before the sign. */
 const NUMBERED_LINE_SIGN = /^ *\d+ ([+-])/;
@@ -23,17 +23,16 @@ interface LineGroup {
 interface DiffViewProps {
   /** Unified diff lines, with or without a leading line number. */
   text: string;
-  maxLineCount?: number;
 }
 
-export function DiffView({ text, maxLineCount = DEFAULT_MAX_LINE_COUNT }: DiffViewProps) {
+export function DiffView({ text }: DiffViewProps) {
   const lines = text.split('\n');
-  const hiddenLineCount = lines.length - maxLineCount;
+  const hiddenLineCount = lines.length - MAX_LINE_COUNT;
   return (
     <View style={styles.block}>
       <ScrollView horizontal contentContainerStyle={styles.scrollContent}>
         <View style={styles.lines}>
-          {groupLines(lines.slice(0, maxLineCount)).map((group, index) => (
+          {groupLines(lines.slice(0, MAX_LINE_COUNT)).map((group, index) => (
             <Text
               key={index}
               variant="code"

@@ -1,4 +1,4 @@
-export interface TextExcerpt {
+interface TextExcerpt {
   text: string;
   isShortened: boolean;
 }

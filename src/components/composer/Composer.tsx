@@ -50,7 +50,7 @@ export function Composer({ hostId, paneKey, onSend }: ComposerProps) {
     updateDraft(paneKey, { images: [...draft.images, image] });
   }
 
-  function send() {
+  function submitDraft() {
     if (isReplyTooLong(text)) showReplyRejection('textTooLong');
     else onSend(pane?.prompt?.id);
   }
@@ -98,7 +98,7 @@ export function Composer({ hostId, paneKey, onSend }: ComposerProps) {
             <ModeButton pane={pane} />
             <View style={styles.spacer} />
             {pane.agentStatus === 'working' && <StopButton pane={pane} />}
-            <SendButton pane={pane} isDisabled={isEmpty || !canSend} onPress={send} />
+            <SendButton pane={pane} isDisabled={isEmpty || !canSend} onPress={submitDraft} />
           </View>
         )}
       </View>

@@ -23,7 +23,7 @@ export function PermissionSheet({ prompt, isDisabled, onRespond, onClose }: Perm
   const moreOptions = listOptions(prompt, ['grant', 'choice']);
   const isEnabled = useIsSettled(prompt.id) && !isDisabled;
 
-  function respond(response: PromptResponse) {
+  function submitResponse(response: PromptResponse) {
     onClose();
     onRespond(response);
   }
@@ -41,8 +41,8 @@ export function PermissionSheet({ prompt, isDisabled, onRespond, onClose }: Perm
       {prompt.preview ? <DiffView text={prompt.preview} /> : null}
       <ApprovalButtons
         isDisabled={!isEnabled}
-        onDeny={() => respond({ type: 'deny' })}
-        onApprove={hasApproveOption(prompt) ? () => respond({ type: 'approve' }) : undefined}
+        onDeny={() => submitResponse({ type: 'deny' })}
+        onApprove={hasApproveOption(prompt) ? () => submitResponse({ type: 'approve' }) : undefined}
       />
       {moreOptions.length > 0 && (
         <View style={styles.moreChoices}>
@@ -52,7 +52,7 @@ export function PermissionSheet({ prompt, isDisabled, onRespond, onClose }: Perm
               key={option.index}
               option={option}
               isDisabled={!isEnabled}
-              onPress={() => respond({ type: 'option', optionIndex: option.index })}
+              onPress={() => submitResponse({ type: 'option', optionIndex: option.index })}
             />
           ))}
         </View>

@@ -1,6 +1,6 @@
 import type { PromptContent, PromptOption, PromptOptionRole } from '../../types/agent';
 
-export interface IndexedOption extends PromptOption {
+interface IndexedOption extends PromptOption {
   /** The position in the prompt's `options`. */
   index: number;
 }

@@ -39,7 +39,7 @@ export function SessionTree(props: SessionTreeProps) {
   const [isRefreshing, setIsRefreshing] = useState(false);
   const rows = useMemo(() => buildTreeRows(sections, collapsedKeys), [sections, collapsedKeys]);
 
-  async function refresh() {
+  async function refreshTree() {
     setIsRefreshing(true);
     await session.refresh();
     setIsRefreshing(false);
@@ -103,7 +103,7 @@ export function SessionTree(props: SessionTreeProps) {
       refreshControl={
         <RefreshControl
           refreshing={isRefreshing}
-          onRefresh={() => void refresh()}
+          onRefresh={() => void refreshTree()}
           tintColor={colors.textSecondary}
           colors={[colors.blueText]}
           progressBackgroundColor={colors.raised}

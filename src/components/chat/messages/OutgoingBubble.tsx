@@ -12,7 +12,7 @@ import { UserBubble } from './UserBubble';
 const THUMBNAIL_SIZE = 88;
 const PROGRESS_WIDTH = 120;
 
-const UNKNOWN_TEXT = 'It may have arrived. Check the terminal before you send it again.';
+const UNKNOWN_DELIVERY_TEXT = 'It may have arrived. Check the terminal before you send it again.';
 
 export interface OutgoingActions {
   onRetryMessage(id: string): void;
@@ -34,7 +34,7 @@ export function OutgoingBubble({
   const isNotSent = deliveryState === 'notSent';
   const explanation = isNotSent
     ? rejectionReason && REJECTION_TEXTS[rejectionReason]
-    : UNKNOWN_TEXT;
+    : UNKNOWN_DELIVERY_TEXT;
   return (
     <View style={styles.message} testID="outgoing-message">
       {images.length > 0 && (
