@@ -6,7 +6,6 @@ import {
   type ControlReport,
   openControlChannel,
   type ProgramState,
-  type ReceivedChunk,
   type RecordedEvent,
 } from './controlProtocol';
 
@@ -16,7 +15,7 @@ import {
  */
 export class AgentController {
   private readonly events: RecordedEvent[] = [];
-  private readonly chunks: ReceivedChunk[] = [];
+  private readonly chunks: string[] = [];
   private readonly pendingCommands: ((state: ProgramState | undefined) => void)[] = [];
   private readonly sendCommand: (command: ControlCommand) => void;
   private readonly closePromise: Promise<void>;
@@ -24,7 +23,7 @@ export class AgentController {
   constructor(private readonly socket: Socket) {
     this.sendCommand = openControlChannel<ControlReport, ControlCommand>(socket, (report) => {
       if (report.type === 'event') this.events.push(report.event);
-      else if (report.type === 'input') this.chunks.push(report.chunk);
+      else if (report.type === 'input') this.chunks.push(report.text);
       else this.pendingCommands.shift()?.(report.state);
     });
     this.closePromise = new Promise((resolve) => {
@@ -35,7 +34,7 @@ export class AgentController {
     });
   }
 
-  /** Replaces any open dialog, as if someone had answered it at the desk. */
+  /** Replaces any open dialog, as if someone had answered it on the host. */
   showPrompt(request: AgentRequest): Promise<ProgramState> {
     return this.runCommand({ type: 'showPrompt', request });
   }
@@ -62,14 +61,10 @@ export class AgentController {
     return this.runCommand({ type: 'synchronize' });
   }
 
-  async readReceivedChunks(): Promise<ReceivedChunk[]> {
-    await this.requestCommand({ type: 'synchronize' });
-    return [...this.chunks];
-  }
-
   /** Returns all terminal input so far, decoded as UTF-8. */
   async readReceivedBytes(): Promise<string> {
-    return (await this.readReceivedChunks()).map((chunk) => chunk.text).join('');
+    await this.requestCommand({ type: 'synchronize' });
+    return this.chunks.join('');
   }
 
   /** Returns what the agent's input has caused so far. */

@@ -80,7 +80,7 @@ export class SimulatedAgent {
     return this.profile.formatTitle(this.state, this.getOpenRequest());
   }
 
-  /** Replaces any open dialog, as if someone had answered it at the desk. */
+  /** Replaces any open dialog, as if someone had answered it on the host. */
   showPrompt(request: AgentRequest): void {
     this.closeBlockingRequests();
     this.queuePrompt(request);
@@ -212,8 +212,8 @@ export class SimulatedAgent {
     if (request.type !== 'trust')
       this.conversation.append({ type: 'result', callId, request, outcome });
     if (outcome.type === 'approved' && outcome.mode) this.state.mode = outcome.mode;
-    const doesTurnSurviveDenial = this.kind === 'codex' && request.type === 'tool';
-    if (isDenied && !outcome.text && !doesTurnSurviveDenial) this.endTurn();
+    const continuesAfterDenial = this.kind === 'codex' && request.type === 'tool';
+    if (isDenied && !outcome.text && !continuesAfterDenial) this.endTurn();
     this.eventListeners.emit({ ...outcome, request });
     if (isDenied && request.type === 'trust') this.exit();
   }

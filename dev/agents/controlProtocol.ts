@@ -19,11 +19,6 @@ export type ControlCommand =
 /** `at` is in milliseconds since the epoch, on the clock that the test shares. */
 export type RecordedEvent = AgentEvent & { at: number };
 
-export interface ReceivedChunk {
-  text: string;
-  at: number;
-}
-
 export interface ProgramState {
   processId: number;
   sessionId: string;
@@ -34,7 +29,7 @@ export interface ProgramState {
 
 export type ControlReport =
   | { type: 'event'; event: RecordedEvent }
-  | { type: 'input'; chunk: ReceivedChunk }
+  | { type: 'input'; text: string }
   /** Sent once per command, in order, after its effect is drawn. */
   | { type: 'acknowledgement'; state: ProgramState };
 

@@ -99,7 +99,7 @@ process.stdin.setRawMode(true).setEncoding('utf8');
 process.stdout.write((usesAlternateScreen ? ENTER_ALTERNATE_SCREEN : '') + ENTER_AGENT_MODES);
 
 process.stdin.on('data', (text: string) => {
-  sendReport({ type: 'input', chunk: { text, at: Date.now() } });
+  sendReport({ type: 'input', text });
   agent.write(text);
 });
 process.stdout.on('resize', () => {

@@ -11,7 +11,7 @@ export interface BridgePolicy {
   allowedHosts: readonly string[];
 }
 
-export type Authorization = { target: SocketAddress } | { refusal: string };
+type Authorization = { target: SocketAddress } | { refusal: string };
 
 const targetSchema = z.object({
   hostname: z.string().min(1),

@@ -7,7 +7,7 @@ import { createWebSocketStream, WebSocketServer } from 'ws';
 import { closeServer, listenOnLoopback, LOOPBACK_ADDRESS } from '../sshd/loopback';
 import { authorizeRequest, type BridgePolicy } from './authorizeRequest';
 
-export interface BridgeOptions extends BridgePolicy {
+interface BridgeOptions extends BridgePolicy {
   /** A page cannot read why its WebSocket was refused, so the reason is reported here. */
   onRefusal?(reason: string): void;
 }

@@ -12,7 +12,7 @@ export interface CodexOptions {
   columnCount: number;
 }
 
-export interface CodexPane {
+interface CodexPane {
   paneId: string;
   directory: string;
 }

@@ -12,7 +12,7 @@ const STEP_INTERVAL_MS = 20_000;
 function replayConversation(
   { conversation }: SimulatedAgent,
   steps: ConversationStep[],
-  isLastTurnOver: boolean,
+  hasLastTurnEnded: boolean,
 ): void {
   steps.forEach((step, index) => {
     const time = Date.now() - (steps.length - index) * STEP_INTERVAL_MS;
@@ -24,7 +24,7 @@ function replayConversation(
       conversation.append({ type: 'result', ...call, outcome: { type: 'approved' } }, time);
     }
     const nextStep = steps[index + 1];
-    if (nextStep ? nextStep.type === 'user' : isLastTurnOver)
+    if (nextStep ? nextStep.type === 'user' : hasLastTurnEnded)
       conversation.append({ type: 'turnEnd' }, time);
   });
 }

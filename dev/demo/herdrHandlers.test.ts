@@ -36,7 +36,7 @@ test('reports a permission prompt, which its key approves', async () => {
   expect(agent?.getStatus()).toBe('working');
 });
 
-test('the shell of a new pane responds to typing, and its exit ends the terminal', async () => {
+async function attachToNewPane() {
   const { multiplexer } = await connectToWorkstation('herdr');
   const paneId = await multiplexer.createPane(await multiplexer.createSession());
   const onEnd = jest.fn();
@@ -46,9 +46,21 @@ test('the shell of a new pane responds to typing, and its exit ends the terminal
     { size: { columnCount: 45, rowCount: 20 }, shouldTakeOver: false },
     { onData: (bytes) => (output += Buffer.from(bytes).toString()), onEnd },
   );
+  return { terminal, onEnd, getOutput: () => output };
+}
+
+test('the shell of a new pane responds to typing', async () => {
+  const { terminal, getOutput } = await attachToNewPane();
 
   terminal.write('pwd\r');
-  await waitUntil(() => output.includes('/home/dev'));
+
+  await waitUntil(() => getOutput().includes('/home/dev'));
+  terminal.close();
+});
+
+test("the exit of a pane's shell ends the terminal", async () => {
+  const { terminal, onEnd } = await attachToNewPane();
+
   terminal.write('exit\r');
 
   await waitUntil(() => onEnd.mock.calls.length);

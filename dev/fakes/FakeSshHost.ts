@@ -3,7 +3,7 @@ import type { ExecResult, RemoteCommand, TerminalSize } from '../../src/services
 import type { HostKey, SshCredential } from '../../src/types/host';
 
 /** Omitted fields mean exit code 0 and no output. */
-export type FakeExecHandler = (
+type FakeExecHandler = (
   command: RemoteCommand,
 ) => Partial<ExecResult> | Promise<Partial<ExecResult>>;
 
@@ -23,7 +23,7 @@ export interface FakeProcess {
   onClose?(): void;
 }
 
-export type FakeChannelHandler = (command: RemoteCommand, channel: FakeHostChannel) => FakeProcess;
+type FakeChannelHandler = (command: RemoteCommand, channel: FakeHostChannel) => FakeProcess;
 
 export interface FakeConnection {
   drop(): void;
@@ -75,8 +75,8 @@ export class FakeSshHost {
     return this.resumeListeners !== undefined;
   }
 
-  replaceHostKey(hostKey = REPLACEMENT_HOST_KEY): void {
-    this.hostKey = hostKey;
+  replaceHostKey(): void {
+    this.hostKey = REPLACEMENT_HOST_KEY;
   }
 
   dropConnections(): void {

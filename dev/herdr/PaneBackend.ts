@@ -16,7 +16,7 @@ const PANE_FORMAT = [
   '#{pane_current_path}',
 ].join('\t');
 
-export interface PaneState {
+interface PaneState {
   processId: number;
   command: string;
   screenStatus: 'idle' | 'working' | 'blocked';

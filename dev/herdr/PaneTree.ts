@@ -5,7 +5,7 @@ import { ListenerSet } from '../fakes/ListenerSet';
 import { formatPane, HerdrApiError, type HerdrStatus, type ModelPane } from './herdrResponses';
 import type { PaneBackend } from './PaneBackend';
 
-export interface HerdrEvent {
+interface HerdrEvent {
   /** The name under which a client subscribes, such as `pane.closed`. */
   type: string;
   paneId: string;

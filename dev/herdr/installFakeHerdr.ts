@@ -11,7 +11,7 @@ import type { ClientConfig } from './cli';
 import { FakeHerdrServer } from './FakeHerdrServer';
 import { LATEST_PROTOCOL, LATEST_VERSION } from './herdrResponses';
 
-export interface BinaryOptions {
+interface BinaryOptions {
   version?: string;
   /** A protocol other than the server's makes every API command fail with `protocol_mismatch`. */
   protocol?: number;

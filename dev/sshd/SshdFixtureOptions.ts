@@ -3,10 +3,11 @@ export type LoginShell = 'bash' | 'zsh' | 'fish';
 export type HostKeyType = 'ed25519' | 'ecdsa-256' | 'ecdsa-384' | 'ecdsa-521' | 'rsa-2048';
 
 export interface SshdFixtureOptions {
-  /** Defaults to the account's own shell. sshd delivers no signal to a command under any other. */
+  /**
+   * Defaults to the account's own shell. If it is given, the shell's startup file prints text, and
+   * sshd delivers no signal to a command.
+   */
   loginShell?: LoginShell;
-  /** Makes the shell's startup files print text. Defaults to true if `loginShell` is given. */
-  hasNoisyStartupFiles?: boolean;
   /** Replaces the directories that follow `binDirectory` in the PATH of commands. */
   pathDirectories?: string[];
   banner?: string;

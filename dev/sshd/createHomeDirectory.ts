@@ -6,7 +6,7 @@ import { quoteShellArgument } from '../../src/services/ssh/quoteShellArgument';
 
 /** The file that each shell reads before it runs a command for sshd. */
 const STARTUP_FILES = { bash: '.bashrc', zsh: '.zshenv', fish: '.config/fish/config.fish' };
-/** The output ends without a newline, as a careless greeting does. */
+/** The output ends without a newline, so it shares a line with the command's output. */
 const NOISY_COMMANDS = `echo 'startup noise on stderr' >&2\nprintf 'startup noise\\non stdout'\n`;
 
 /** With `isNoisy`, the startup file of the shell at `shellPath` prints text. */

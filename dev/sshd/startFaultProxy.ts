@@ -68,7 +68,7 @@ interface ProxyConnection {
   client: Socket;
   host: Socket;
   queues: DelayQueue[];
-  isSevered: boolean;
+  isClientDropped: boolean;
 }
 
 /** Starts a TCP proxy, on loopback and to loopback, that imitates a phone's network. */
@@ -82,7 +82,7 @@ export async function startFaultProxy(options: FaultProxyOptions): Promise<Fault
     const queue = new DelayQueue(options, () => isStalled);
     connection.queues.push(queue);
     source.on('data', (chunk: Buffer) => {
-      if (connection.isSevered) return;
+      if (connection.isClientDropped) return;
       if (source === connection.host && corruptionOffset !== undefined) {
         const index = chunk.length - corruptionOffset;
         chunk.writeUInt8(chunk.readUInt8(index) ^ 1, index);
@@ -95,12 +95,15 @@ export async function startFaultProxy(options: FaultProxyOptions): Promise<Fault
     });
     // `close` follows every error.
     source.on('error', () => {});
-    source.on('close', () => connection.isSevered || queue.enqueue(0, () => destination.end()));
+    source.on(
+      'close',
+      () => connection.isClientDropped || queue.enqueue(0, () => destination.end()),
+    );
   };
 
   const server = createServer({ noDelay: true }, (client) => {
     const host = connect({ host: LOOPBACK_ADDRESS, port: options.targetPort, noDelay: true });
-    const connection: ProxyConnection = { client, host, queues: [], isSevered: false };
+    const connection: ProxyConnection = { client, host, queues: [], isClientDropped: false };
     connections.add(connection);
     forward(connection, client, host);
     forward(connection, host, client);
@@ -108,7 +111,7 @@ export async function startFaultProxy(options: FaultProxyOptions): Promise<Fault
 
   const dropClientSides = () => {
     for (const connection of connections) {
-      connection.isSevered = true;
+      connection.isClientDropped = true;
       connection.queues.forEach((queue) => queue.clear());
       connection.client.destroy();
     }

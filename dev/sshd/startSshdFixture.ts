@@ -20,7 +20,7 @@ export interface SshdFixture {
   homeDirectory: string;
   /** An empty directory at the front of the PATH of commands. */
   binDirectory: string;
-  /** The variables that isolate commands and tmux: HOME, PATH, SHELL, TMUX_TMPDIR and others. */
+  /** The variables that isolate commands and tmux: HOME, PATH, SHELL and TMUX_TMPDIR. */
   environment: Record<string, string>;
   /** Of the key of type `hostKeyType`; `replaceHostKey` updates it. */
   hostKeyFingerprint: string;
@@ -100,7 +100,7 @@ export async function startSshdFixture(options: SshdFixtureOptions = {}): Promis
       generateKeyFile(hostKeyPath, hostKeyType),
       findFreePort(),
       generateKeyFile(privateKeyPath, 'ed25519'),
-      createHomeDirectory(homeDirectory, shellPath, options.hasNoisyStartupFiles ?? !!loginShell),
+      createHomeDirectory(homeDirectory, shellPath, loginShell !== undefined),
       mkdir(binDirectory),
     ]);
     await writeSshdConfig(
