@@ -37,7 +37,10 @@ test('an encrypted key file is imported and survives a reload', async ({ page })
   await expect(getText(page, fingerprint)).toBeVisible();
 });
 
-test('a pasted key copies the public key that ssh-keygen wrote', async ({ page, context }) => {
+test('Copy on a pasted key gives the public key that ssh-keygen wrote', async ({
+  page,
+  context,
+}) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   const { filePath } = createKeyFile('');
   await page.getByLabel('Private key').fill(readFileSync(filePath, 'utf8'));

@@ -38,7 +38,7 @@ test('a host without a multiplexer gets a shell in its startup directory', async
   expect(await terminal.readOutput('pwd')).toBe(sshd.binDirectory);
 });
 
-test('Ctrl-C ends a flood that no multiplexer thins out', async ({ page }) => {
+test('Ctrl-C ends a flood of output that no multiplexer throttles', async ({ page }) => {
   await terminal.driver.runCommand('yes flood');
   await expect(terminal.driver.screen).toContainText('floodflood');
 

@@ -30,7 +30,7 @@ export async function renderTerminal(paneTitle: 'tests' | 'tail' = 'tests') {
     return act(async () => terminalPage.sendMessage(JSON.stringify(message)));
   }
 
-  /** Plays the page's start, and waits until the terminal is attached. */
+  /** Sends the page's startup messages, and waits until the terminal is attached. */
   async function loadPage(): Promise<void> {
     await emitFromPage({ type: 'loaded' });
     await emitFromPage({ type: 'resize', ...PAGE_SIZE });

@@ -16,16 +16,15 @@ export type FixtureLogin = Pick<
 interface FixtureSessionOptions {
   /** The port of a proxy in front of the fixture. */
   port?: number;
-  startDir?: string;
 }
 
 /** Creates a closed session that uses the real transport and trusts the fixture's host key. */
 export function createFixtureSession(
   fixture: FixtureLogin,
-  { port = fixture.port, startDir }: FixtureSessionOptions = {},
+  { port = fixture.port }: FixtureSessionOptions = {},
 ): HostSession {
   const { hostname, username, privateKey, hostKeyFingerprint } = fixture;
-  const host = createHost({ hostname, port, username, startDir });
+  const host = createHost({ hostname, port, username });
   return new HostSession(host.id, {
     createSshTransport: async () => new Ssh2Transport(openNodeSocket),
     createUuid: randomUUID,

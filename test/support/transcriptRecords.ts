@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import type { SupportedAgent } from '../../src/types/agent';
 
-export interface TranscriptRecording {
+interface TranscriptRecording {
   agent: SupportedAgent;
   fileName: string;
   text: string;

@@ -12,8 +12,6 @@ export const REAL_HOST_NAME = 'Test host';
 export interface RealHostOptions {
   /** Stores the server's current host key. The default is true. */
   isTrusted?: boolean;
-  /** Replaces the server's port, for example with that of a fault proxy. */
-  port?: number;
   startDir?: string;
 }
 
@@ -25,7 +23,7 @@ function listPrefixedItems(prefix: string, items: Map<string, string>): [string,
 export async function saveRealHost(
   page: Page,
   sshd: SshdFixture,
-  { isTrusted = true, port = sshd.port, startDir }: RealHostOptions = {},
+  { isTrusted = true, startDir }: RealHostOptions = {},
 ): Promise<void> {
   const items = new Map<string, string>();
   const secrets = new Map<string, string>();
@@ -36,7 +34,7 @@ export async function saveRealHost(
   });
   const { key } = await keyStore.getState().addKey('Test key', generateKeyPair('test'));
   await sshd.authorizeKey(key.publicKey);
-  const { hostname, username } = sshd;
+  const { hostname, port, username } = sshd;
   const host = await hostStore.getState().saveHost({
     name: REAL_HOST_NAME,
     hostname,

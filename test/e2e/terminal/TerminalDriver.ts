@@ -66,13 +66,13 @@ export class TerminalDriver {
   async pinch(scale: number): Promise<void> {
     const box = await this.surface.boundingBox();
     if (!box) throw new Error('The terminal is not visible');
-    const getFingers = (radius: number) =>
+    const getTouchPoints = (radius: number) =>
       [-radius, radius].map((offset) => ({
         x: box.x + box.width / 2 + offset,
         y: box.y + box.height / 2,
       }));
-    const touch = await startTouch(this.page, getFingers(PINCH_RADIUS));
-    await touch.move(getFingers(PINCH_RADIUS * scale));
+    const touch = await startTouch(this.page, getTouchPoints(PINCH_RADIUS));
+    await touch.move(getTouchPoints(PINCH_RADIUS * scale));
     await touch.end();
   }
 

@@ -32,7 +32,7 @@ function createThread(name: string, promptText: string, cwd = DIRECTORY) {
   return { id, path };
 }
 
-async function locate(
+async function locateTranscript(
   terminalTitle: string,
   promptText: string,
   { isMenuOpen, ...fields }: Partial<PaneSnapshot> & { isMenuOpen?: boolean } = {},
@@ -55,21 +55,21 @@ test.each([
   const { path } = createThread('Fix $(it)', 'go');
   createThread('Another', 'go');
 
-  expect(await locate(title, 'go')).toMatchObject({ path });
+  expect(await locateTranscript(title, 'go')).toMatchObject({ path });
 });
 
 test('the screen decides between threads of one name', async () => {
   const { path } = createThread('Fix', 'first task');
   createThread('Fix', 'second task');
 
-  expect(await locate('Fix | api', 'first task')).toMatchObject({ path });
+  expect(await locateTranscript('Fix | api', 'first task')).toMatchObject({ path });
 });
 
 test('the preview of a thread in a menu is no evidence', async () => {
   createThread('Fix', 'first task');
   createThread('Fix', 'second task');
 
-  expect(await locate('Fix | api', 'first task', { isMenuOpen: true })).toEqual({
+  expect(await locateTranscript('Fix | api', 'first task', { isMenuOpen: true })).toEqual({
     status: 'unknown',
   });
 });
@@ -77,32 +77,36 @@ test('the preview of a thread in a menu is no evidence', async () => {
 test('a thread of another directory is no candidate', async () => {
   createThread('Fix', 'go', `${DIRECTORY}/web`);
 
-  expect(await locate('Fix | api', 'go')).toEqual({ status: 'unknown' });
+  expect(await locateTranscript('Fix | api', 'go')).toEqual({ status: 'unknown' });
 });
 
 test('threads that cannot be told apart give no transcript', async () => {
   createThread('Fix', 'go');
   createThread('Fix', 'go');
 
-  expect(await locate('Fix | api', 'go')).toEqual({ status: 'unknown' });
+  expect(await locateTranscript('Fix | api', 'go')).toEqual({ status: 'unknown' });
 });
 
 test('a renamed thread loses its earlier name', async () => {
   const { path } = createThread('Fix', 'go');
   nameThread(createThread('Fix', 'go').id, 'Renamed');
 
-  expect(await locate('Fix | api', 'go')).toMatchObject({ path });
+  expect(await locateTranscript('Fix | api', 'go')).toMatchObject({ path });
 });
 
 test('a reported session id decides alone', async () => {
   const { id, path } = createThread('Fix', 'go');
   createThread('Another', 'other');
 
-  expect(await locate('Another | api', 'other', { agentSessionId: id })).toMatchObject({ path });
+  expect(await locateTranscript('Another | api', 'other', { agentSessionId: id })).toMatchObject({
+    path,
+  });
 });
 
 test('a session id that is a pattern is not used', async () => {
   createThread('Fix', 'go');
 
-  expect(await locate('api', 'other', { agentSessionId: '*' })).toEqual({ status: 'unknown' });
+  expect(await locateTranscript('api', 'other', { agentSessionId: '*' })).toEqual({
+    status: 'unknown',
+  });
 });

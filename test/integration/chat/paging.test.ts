@@ -89,17 +89,20 @@ test('a prompt keeps its text and image count without the image data', async () 
   expect((await waitForContent()).messages).toMatchObject([{ text: 'look', imageCount: 1 }]);
 });
 
-test.each([3, 40])('a record of %i MB shows as truncated between its neighbours', async (size) => {
-  const { readAllPages } = await openTranscript(
-    formatClaudePrompts('first', 'x'.repeat(size * MB), 'last'),
-  );
+test.each([3, 40])(
+  'a record of %i MB shows as truncated between its neighbours',
+  async (sizeMb) => {
+    const { readAllPages } = await openTranscript(
+      formatClaudePrompts('first', 'x'.repeat(sizeMb * MB), 'last'),
+    );
 
-  expect(listTexts(await readAllPages())).toEqual([
-    'first',
-    expect.stringContaining('truncated'),
-    'last',
-  ]);
-});
+    expect(listTexts(await readAllPages())).toEqual([
+      'first',
+      expect.stringContaining('truncated'),
+      'last',
+    ]);
+  },
+);
 
 test('a last page that holds no message continues backwards', async () => {
   const unusedText = formatRecords({ type: 'api-request-blob', body: 'x'.repeat(100 * KB) }).repeat(

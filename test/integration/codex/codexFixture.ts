@@ -24,7 +24,6 @@ export async function startCodexFixture(options: CodexOptions) {
     pane.waitFor(({ agentStatus, hasInputBox }) => agentStatus === 'idle' && hasInputBox);
 
   return {
-    sshd,
     model,
     session,
     pane,

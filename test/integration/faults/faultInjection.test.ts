@@ -130,15 +130,15 @@ test('afterwards no process of an earlier connection is left', async () => {
   const { stdout = '' } =
     (await transport?.exec({ name: 'print', script: 'printf %s "$SSH_CONNECTION"', args: [] })) ??
     {};
-  const listLeftovers = async () =>
+  const listStaleProcesses = async () =>
     (await host.sshd.listConnectionProcesses())
       .filter(({ environmentText }) => !environmentText.includes(`SSH_CONNECTION=${stdout}`))
       .map(({ commandLine }) => commandLine.slice(0, 200));
 
-  await waitUntil(async () => (await listLeftovers()).length === 0, {
+  await waitUntil(async () => (await listStaleProcesses()).length === 0, {
     timeoutMs: CLEANUP_TIMEOUT_MS,
   }).catch(() => undefined);
 
   expect(stdout).not.toBe('');
-  expect(await listLeftovers()).toEqual([]);
+  expect(await listStaleProcesses()).toEqual([]);
 });

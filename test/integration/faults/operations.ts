@@ -11,7 +11,7 @@ import type { SessionPane } from '../replies/SessionPane';
 
 const UPLOAD_BYTE_COUNT = 400_000;
 
-export interface OperationContext {
+interface OperationContext {
   session: HostSession;
   pane: SessionPane;
   agent: AgentController;

@@ -53,7 +53,7 @@ describe('writeToPane', () => {
     expect(await host.herdr.readCommandLog()).toEqual([]);
   });
 
-  test('writes nothing, and cannot resolve a write, once the server has stopped', async () => {
+  test('writes nothing once the server has stopped', async () => {
     const host = await HerdrTestHost.start();
     const { paneId, readInput } = await host.createRecorder();
     const multiplexer = await host.connect();
@@ -61,9 +61,17 @@ describe('writeToPane', () => {
 
     const step = { guard: GUARD, input: { type: 'key', key: '1' } } as const;
     expect(await multiplexer.writeToPane(paneId, step, TOKENS)).toBe('screenChanged');
-    expect(await multiplexer.resolveWrite(paneId, TOKENS)).toBe('unknown');
     expect(await readInput()).toBe('');
   });
+});
+
+test('resolveWrite reports unknown without needing a running server', async () => {
+  const host = await HerdrTestHost.start();
+  const { paneId } = await host.createRecorder();
+  const multiplexer = await host.connect();
+  await host.server.stop();
+
+  expect(await multiplexer.resolveWrite(paneId, TOKENS)).toBe('unknown');
 });
 
 test('renames a pane to text that herdr would read as an option', async () => {

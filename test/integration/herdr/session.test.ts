@@ -146,9 +146,9 @@ describe.each(AGENTS)('the chat of %s', (agentKind) => {
   async function startTwoAgents() {
     const host = await HerdrTestHost.start();
     const agent = await host.startAgent({ agent: agentKind });
-    const neighbour = await host.startAgent({ agent: agentKind });
+    const otherAgent = await host.startAgent({ agent: agentKind });
     await agent.appendEntry({ type: 'user', text: 'Fix the totals' });
-    await neighbour.appendEntry({ type: 'user', text: 'Update the docs' });
+    await otherAgent.appendEntry({ type: 'user', text: 'Update the docs' });
     return { host, agent };
   }
 

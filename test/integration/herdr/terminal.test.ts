@@ -6,7 +6,7 @@ import { waitUntil } from '../../support/waitUntil';
 import { PHONE_SIZE } from '../multiplexers/TestHost';
 import { HerdrTestHost, RECORDER_PROMPT } from './HerdrTestHost';
 
-async function attach(multiplexer: Multiplexer, paneId: string, shouldTakeOver = false) {
+async function attachPane(multiplexer: Multiplexer, paneId: string, shouldTakeOver = false) {
   const state: { output: string; endReason?: TerminalEndReason } = { output: '' };
   const attachment = await multiplexer.attachTerminal(
     paneId,
@@ -24,7 +24,7 @@ async function attachToRecorder(setupSequence?: string) {
   const host = await HerdrTestHost.start();
   const recorder = await host.createRecorder(setupSequence);
   const multiplexer = await host.connect();
-  return { host, multiplexer, ...recorder, ...(await attach(multiplexer, recorder.paneId)) };
+  return { host, multiplexer, ...recorder, ...(await attachPane(multiplexer, recorder.paneId)) };
 }
 
 async function countRows(host: HerdrTestHost, paneId: string): Promise<number> {
@@ -88,7 +88,7 @@ describe('ownership', () => {
   test('ends with inUse while another device controls the pane', async () => {
     const { host, paneId, state } = await attachToRecorder();
 
-    const second = await attach(await host.connect('tablet'), paneId);
+    const second = await attachPane(await host.connect('tablet'), paneId);
 
     expect(second.state.endReason).toBe('inUse');
     expect(state.endReason).toBeUndefined();
@@ -97,7 +97,7 @@ describe('ownership', () => {
   test('displaces the other device with shouldTakeOver', async () => {
     const { host, paneId, state } = await attachToRecorder();
 
-    const second = await attach(await host.connect('tablet'), paneId, true);
+    const second = await attachPane(await host.connect('tablet'), paneId, true);
 
     expect(second.state.endReason).toBeUndefined();
     expect(await waitUntil(() => state.endReason)).toBe('inUse');
@@ -108,7 +108,7 @@ describe('ownership', () => {
 
     attachment.close();
 
-    expect((await attach(multiplexer, paneId)).state.endReason).toBeUndefined();
+    expect((await attachPane(multiplexer, paneId)).state.endReason).toBeUndefined();
   });
 
   test('waits while herdr is reading the pane’s history', async () => {
@@ -116,7 +116,7 @@ describe('ownership', () => {
     const { paneId } = await host.createRecorder();
     host.server.busyRefusalCount = 2;
 
-    expect((await attach(await host.connect(), paneId)).state.endReason).toBeUndefined();
+    expect((await attachPane(await host.connect(), paneId)).state.endReason).toBeUndefined();
   });
 
   test('ends with detached when the server stops', async () => {
@@ -134,23 +134,23 @@ describe('after a silently lost link', () => {
     const host = await HerdrTestHost.start();
     const { paneId } = await host.createRecorder();
     const { proxy } = host.ssh;
-    const { state } = await attach(await host.connect(), paneId);
+    const { state } = await attachPane(await host.connect(), paneId);
     proxy.dropClientSides();
     expect(await waitUntil(() => state.endReason)).toBe('disconnected');
     return { host, paneId };
   }
 
-  test('attaches without a question to the pane that this device held', async () => {
+  test('attaches without shouldTakeOver to the pane that this device held', async () => {
     const { host, paneId } = await loseAttachedLink();
 
-    expect((await attach(await host.connect(), paneId)).state.endReason).toBeUndefined();
+    expect((await attachPane(await host.connect(), paneId)).state.endReason).toBeUndefined();
   });
 
   test('does not displace a device that took the pane over meanwhile', async () => {
     const { host, paneId } = await loseAttachedLink();
-    await attach(await host.connect('tablet'), paneId, true);
+    await attachPane(await host.connect('tablet'), paneId, true);
 
-    expect((await attach(await host.connect(), paneId)).state.endReason).toBe('inUse');
+    expect((await attachPane(await host.connect(), paneId)).state.endReason).toBe('inUse');
   });
 
   test('removeStaleClients releases the pane', async () => {

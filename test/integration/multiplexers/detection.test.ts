@@ -7,7 +7,7 @@ import { detectMultiplexers } from '../../../src/services/multiplexers/detectMul
 import { TestHost } from './TestHost';
 
 const REQUIRED_PROGRAMS = ['sh', 'awk', 'cat', 'env', 'id', 'ps', 'sed', 'sleep', 'touch'];
-/** The files that an interactive login shell reads. bash and fish also read theirs for an exec. */
+/** The files that an interactive login shell reads. fish also reads its file for an exec. */
 const INTERACTIVE_FILES = {
   bash: '.bash_profile',
   zsh: '.zshrc',

@@ -169,7 +169,7 @@ test('reports a host with no common key exchange as a failed handshake', async (
 
 test.each([
   ['answers in another protocol', 'HTTP/1.1 400 Bad Request\r\n\r\n', 'handshakeFailed'],
-  ['closes without a word', '', 'unreachable'],
+  ['closes without sending data', '', 'unreachable'],
 ])('reports a port that %s', async (_behaviour, response, code) => {
   const server = createServer((socket) =>
     socket

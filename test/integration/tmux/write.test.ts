@@ -55,13 +55,13 @@ describe.each([
   });
 
   test('reaches no other pane of a synchronized window', async () => {
-    const neighbor = await startRecorderPane(fixture, ['split-window', '-d']);
+    const otherPane = await startRecorderPane(fixture, ['split-window', '-d']);
     await fixture.runTmux('set-option', '-w', 'synchronize-panes', 'on');
 
     await write(input);
 
     expect(await readFormat(fixture, pane.paneId, '#{pane_synchronized}')).toBe('1');
-    expect(await readSettledInput(neighbor)).toBe('');
+    expect(await readSettledInput(otherPane)).toBe('');
     expect(await readSettledInput(pane)).toBe(expectedBytes);
   });
 
