@@ -29,7 +29,7 @@ export function PromptSummary({ prompt }: { prompt: PromptContent }) {
           <Icon name="more-horizontal" size={14} />
           <Text variant="caption" style={styles.noteText}>
             {prompt.kind === 'permission'
-              ? 'Too long to show here. Approve opens all of it first.'
+              ? 'Too long to show here. Approve opens it for review first.'
               : 'Too long to show here.'}
           </Text>
         </View>

@@ -12,7 +12,7 @@ export function showReplyResult(result: ReplyResult): void {
   if (result.status === 'unknown') {
     showErrorMessage(
       'The connection dropped',
-      'Your answer may have arrived. If it did not, the prompt will still be here.',
+      'Your tap may have arrived. Check the agent once the host is back.',
     );
   }
 }

@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useTerminalClipboard } from '../../hooks/useTerminalClipboard';
 import { useTerminalController } from '../../hooks/useTerminalController';
 import { useTerminalPane } from '../../hooks/useTerminalPane';
@@ -20,9 +21,6 @@ import { TerminalAppearanceControls } from './TerminalAppearanceControls';
 import { TerminalMenuSheet } from './TerminalMenuSheet';
 import { TerminalStatusView } from './TerminalStatusView';
 import { TerminalSurface } from './TerminalSurface';
-
-/** In a shorter window, the header and the keyboard together would leave only a few rows. */
-const MIN_HEIGHT_FOR_HEADER_AND_KEYBOARD = 500;
 
 type OverlayName = 'switcher' | 'appearance' | 'menu' | 'rename';
 
@@ -52,7 +50,8 @@ function PaneTerminal(props: TerminalViewProps) {
   const { pasteText } = useTerminalClipboard(controller);
   const [overlayName, setOverlayName] = useState<OverlayName>();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const isWindowShort = useWindowDimensions().height < MIN_HEIGHT_FOR_HEADER_AND_KEYBOARD;
+  // In a short window, the header and the keyboard together would leave only a few rows.
+  const isWindowShort = useIsShortWindow();
 
   const isPlainShell = paneKey === undefined;
   const isAttached = status === 'attached';
