@@ -109,7 +109,7 @@ describe('after the connection has failed', () => {
     await advanceTime(40_000);
   }
 
-  test('a terminal that is opened says that it waits for the host', async () => {
+  test('a terminal that is opened says "Not connected"', async () => {
     const { host } = await openAgentChat();
     await failConnection(host.sshHost);
 
@@ -118,7 +118,7 @@ describe('after the connection has failed', () => {
     expect(screen.getByText('Not connected')).toBeOnTheScreen();
   });
 
-  test('a chat that had not loaded says that it waits for the host', async () => {
+  test('a chat that had not loaded says "Not connected"', async () => {
     const { sshHost } = await openSession({});
     sshHost.stall();
     await pressButton(/^Migrate, /);

@@ -70,11 +70,12 @@ test('keeps the newer draft when a message is moved back into the composer', asy
 });
 
 test('keeps a draft in memory when the storage fails', async () => {
-  const { actions, getDraft, keyValueStorage } = await createFixture();
+  const { actions, getDraft, keyValueStorage, readStoredDraft } = await createFixture();
   keyValueStorage.shouldFailWrites = true;
 
   actions.updateDraft(PANE_KEY, { text: 'draft' });
 
+  await expect(readStoredDraft()).rejects.toMatchObject({ code: 'writeFailed' });
   expect(getDraft().text).toBe('draft');
 });
 

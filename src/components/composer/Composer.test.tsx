@@ -76,7 +76,7 @@ describe('a message', () => {
     expect(events).toMatchObject([{ type: 'message', text: 'See this' }]);
   });
 
-  test('that opens a menu leads to the terminal', async () => {
+  test('that opens a menu shows "A menu is open"', async () => {
     await openAgentChat();
 
     await sendMessage('/model');
@@ -98,7 +98,7 @@ describe('a draft', () => {
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('Half a thought');
   });
 
-  test('stays with its pane when Next opens another blocked agent', async () => {
+  test('does not appear in the chat that Next opens', async () => {
     await renderApp();
     await openHost();
     await pressButton(/^Archive projects, /);
@@ -180,7 +180,7 @@ test('Stop interrupts a working agent', async () => {
   expect(events).toEqual([{ type: 'interrupted' }]);
 });
 
-test('a lasting permission is granted only from More choices', async () => {
+test('More choices can grant a lasting permission', async () => {
   const { events } = await openAgentChat({ state: MIGRATION_REQUEST });
 
   await pressButton('More choices');

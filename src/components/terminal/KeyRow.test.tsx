@@ -9,7 +9,7 @@ async function holdKey(name: string, duration: number): Promise<void> {
   await userEvent.longPress(screen.getByRole('button', { name }), { duration });
 }
 
-test('Ctrl ticks and shows as armed until the page has used it', async () => {
+test('Ctrl plays a haptic and shows as armed until the page has used it', async () => {
   const { dependencies, emitFromPage } = await renderTerminal();
 
   await pressControl('switch', 'Ctrl');

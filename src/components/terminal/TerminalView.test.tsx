@@ -36,7 +36,7 @@ describe('the attachment', () => {
     await waitFor(() => expect(pane.size).toEqual(PAGE_SIZE));
   });
 
-  test('disables the keys while the host is away', async () => {
+  test('disables the keys while the host is disconnected', async () => {
     const { host } = await renderTerminal();
 
     await act(async () => host.sshHost.dropConnections());

@@ -11,6 +11,7 @@ import { normalizeScreen } from '../multiplexers/screenGuard';
 import { parseAgentScreen } from './parseAgentScreen';
 
 const RUN_OPTIONS = { seed: 4, numRuns: 500 };
+const MUTATION_RUN_OPTIONS = { ...RUN_OPTIONS, numRuns: 3000 };
 
 const SCREENS: Record<SupportedAgent, string[]> = {
   'claude-code': Object.values(claudeCodeScreens).filter((value) => typeof value === 'string'),
@@ -23,6 +24,7 @@ const wordArbitrary = fc.stringMatching(/^[a-z][a-z0-9]{0,13}$/);
 const textArbitrary = fc
   .array(wordArbitrary, { minLength: 1, maxLength: 25, size: 'max' })
   .map((words) => words.join(' '));
+const editArbitrary = fc.tuple(fc.nat(), fc.nat(400), fc.constantFrom('', ...FRAGMENTS));
 const widthArbitrary = fc.integer({ min: 45, max: 200 });
 
 function parseRequest(agent: SupportedAgent, request: AgentRequest, columnCount: number) {
@@ -42,17 +44,18 @@ function parseRequest(agent: SupportedAgent, request: AgentRequest, columnCount:
 }
 
 describe.each(['claude-code', 'codex'] as const)('%s', (agent) => {
-  const screenArbitrary = fc.constantFrom(...SCREENS[agent]);
+  const mutatedScreenArbitrary = fc
+    .tuple(fc.constantFrom(...SCREENS[agent]), fc.array(editArbitrary, { maxLength: 3 }))
+    .map(([original, edits]) =>
+      edits.reduce((text, [position, deletedCount, fragment]) => {
+        const index = position % (text.length + 1);
+        return text.slice(0, index) + fragment + text.slice(index + deletedCount);
+      }, original),
+    );
 
-  test('guards a mutated or truncated screen with its own last lines, and approves once at most', () => {
-    const editArbitrary = fc.tuple(fc.nat(), fc.nat(400), fc.constantFrom('', ...FRAGMENTS));
+  test('reports a mutated screen as blocked only with a prompt that its last lines guard', () => {
     fc.assert(
-      fc.property(screenArbitrary, fc.array(editArbitrary, { maxLength: 3 }), (original, edits) => {
-        const screenText = edits.reduce((text, [position, deletedCount, fragment]) => {
-          const index = position % (text.length + 1);
-          return text.slice(0, index) + fragment + text.slice(index + deletedCount);
-        }, original);
-
+      fc.property(mutatedScreenArbitrary, (screenText) => {
         const { prompt, promptControls, status } = parseAgentScreen(agent, screenText, '');
 
         expect(status === 'blocked').toBe(prompt !== undefined);
@@ -60,12 +63,22 @@ describe.each(['claude-code', 'codex'] as const)('%s', (agent) => {
         expect(`\n${normalizeScreen(screenText)}`.endsWith(`\n${promptControls?.guardBlock}`)).toBe(
           true,
         );
-        const approvals = prompt.options.filter(({ role }) => role === 'approve');
+      }),
+      MUTATION_RUN_OPTIONS,
+    );
+  });
+
+  test('gives the approve role to no lasting option of a mutated screen', () => {
+    fc.assert(
+      fc.property(mutatedScreenArbitrary, (screenText) => {
+        const options = parseAgentScreen(agent, screenText, '').prompt?.options ?? [];
+
+        const approvals = options.filter(({ role }) => role === 'approve');
         expect(approvals.filter(({ label }) => /always|again|session|mode/i.test(label))).toEqual(
           [],
         );
       }),
-      { ...RUN_OPTIONS, numRuns: 3000 },
+      MUTATION_RUN_OPTIONS,
     );
   });
 
