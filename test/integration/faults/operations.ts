@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { readFile, rm } from 'node:fs/promises';
 
 import type { AgentController } from '../../../dev/agents/AgentController';
 import { createNonce } from '../../../src/services/common/createNonce';
@@ -92,6 +92,7 @@ async function uploadImage(context: OperationContext) {
   const imagePaths = await sendMessage(context, [{ ...image, pngBytes }]);
 
   const files = await Promise.all(imagePaths.map((imagePath) => readFile(imagePath)));
+  await Promise.all(imagePaths.map((imagePath) => rm(imagePath)));
   expect(files.map((bytes) => bytes.equals(pngBytes))).toEqual([true]);
 }
 
